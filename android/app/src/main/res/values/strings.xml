@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Kvinta</string>
+</resources>

@@ -1,0 +1,36 @@
+const ESM_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+const sharedOptions = {
+  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transformIgnorePatterns: [`node_modules/(?!(${ESM_PACKAGES.join('|')})/)`],
+  roots: ['<rootDir>/src', '<rootDir>/dev'],
+};
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      ...sharedOptions,
+      displayName: 'node',
+      testMatch: ['<rootDir>/src/{api,chart,storage,sync,utils}/**/*.test.ts'],
+    },
+    {
+      ...sharedOptions,
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+      testMatch: ['**/*.test.ts?(x)'],
+      testPathIgnorePatterns: ['<rootDir>/src/(api|chart|storage|sync|utils)/'],
+    },
+  ],
+};

@@ -1,0 +1,17 @@
+import type { AppLifecycle, Haptics, NetworkStatus, WakeLock } from './device';
+import type { FileSystem } from './fileSystem';
+import type { TokenStore } from './tokenStore';
+
+/** Everything that the app needs from the device. The entry point passes it to `App`. */
+export interface Platform {
+  /** Base URL of the server, without a trailing slash. */
+  apiUrl: string;
+  /** BCP 47 tag of the device's language, such as "sk-SK". */
+  locale: string;
+  appLifecycle: AppLifecycle;
+  fileSystem: FileSystem;
+  haptics: Haptics;
+  networkStatus: NetworkStatus;
+  tokenStore: TokenStore;
+  wakeLock: WakeLock;
+}
