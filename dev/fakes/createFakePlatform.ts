@@ -1,0 +1,30 @@
+import type { Platform } from '../../src/platform';
+import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycle';
+import { createFakeFileSystem, type FakeFileSystem } from './fakeFileSystem';
+import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
+import { createFakeNetworkStatus, type FakeNetworkStatus } from './fakeNetworkStatus';
+import { createFakeTokenStore, type FakeTokenStore } from './fakeTokenStore';
+import { createFakeWakeLock, type FakeWakeLock } from './fakeWakeLock';
+
+export interface FakePlatform extends Platform {
+  appLifecycle: FakeAppLifecycle;
+  fileSystem: FakeFileSystem;
+  haptics: FakeHaptics;
+  networkStatus: FakeNetworkStatus;
+  tokenStore: FakeTokenStore;
+  wakeLock: FakeWakeLock;
+}
+
+export function createFakePlatform(overrides: Partial<FakePlatform> = {}): FakePlatform {
+  return {
+    apiUrl: 'http://127.0.0.1:8000',
+    locale: 'en-US',
+    appLifecycle: createFakeAppLifecycle(),
+    fileSystem: createFakeFileSystem(),
+    haptics: createFakeHaptics(),
+    networkStatus: createFakeNetworkStatus(),
+    tokenStore: createFakeTokenStore(),
+    wakeLock: createFakeWakeLock(),
+    ...overrides,
+  };
+}

@@ -1,0 +1,18 @@
+import type { WakeLock } from '../../src/platform';
+
+export interface FakeWakeLock extends WakeLock {
+  isHeld(): boolean;
+}
+
+export function createFakeWakeLock(): FakeWakeLock {
+  const holders = new Set<symbol>();
+
+  return {
+    acquire() {
+      const holder = Symbol();
+      holders.add(holder);
+      return () => holders.delete(holder);
+    },
+    isHeld: () => holders.size > 0,
+  };
+}
