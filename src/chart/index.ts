@@ -1,0 +1,23 @@
+export { tokenizeBracket, type BracketToken } from './bracket';
+export { MAX_CAPO_FRET, suggestCapo } from './capo';
+export { parseChord, type Chord } from './chord';
+export * from './display';
+export {
+  formatKey,
+  getDiatonicChords,
+  getKeyPitch,
+  getPickerKeys,
+  getRelativeKey,
+  isValidKey,
+  MAJOR_KEYS,
+  matchKeyMode,
+  MINOR_KEYS,
+  parseKey,
+  transposeKey,
+  type Key,
+} from './keys';
+export { SEMITONES_PER_OCTAVE, type Notation } from './notes';
+export * from './parseChart';
+export * from './progression';
+export { getLyricLines, parseDirective } from './syntax';
+export { getSemitoneShift, transposeBody, type Spelling } from './transpose';

@@ -1,0 +1,87 @@
+import { tokenizeBracket } from './bracket';
+import type { Chord } from './chord';
+import {
+  formatKey,
+  getKeyAccidentals,
+  getKeyPitch,
+  matchKeyMode,
+  parseKey,
+  transposeKey,
+} from './keys';
+import { formatNoteName, normalizePitch, spellPitch } from './notes';
+import type { Accidentals, Notation, Note } from './notes';
+import { BRACKET, parseDirective } from './syntax';
+
+export type Spelling = 'byKey' | Accidentals;
+
+export interface TransposeOptions {
+  sourceKey: string;
+  targetKey: string;
+  notation: Notation;
+}
+
+export interface Transposition {
+  semitones: number;
+  accidentals: Accidentals | 'asWritten';
+  notation: Notation;
+}
+
+/** The upward distance from `sourceKey` to `targetKey`: 0 to 11. */
+export function getSemitoneShift(sourceKey: string, targetKey: string): number {
+  return normalizePitch(getKeyPitch(targetKey) - getKeyPitch(sourceKey));
+}
+
+export function createTransposition(
+  { sourceKey, targetKey, notation }: TransposeOptions,
+  spelling: Spelling = 'byKey',
+): Transposition {
+  const keyAccidentals = sourceKey === targetKey ? 'asWritten' : getKeyAccidentals(targetKey);
+  return {
+    semitones: getSemitoneShift(sourceKey, targetKey),
+    accidentals: spelling === 'byKey' ? keyAccidentals : spelling,
+    notation,
+  };
+}
+
+function transposeNote(note: Note, { semitones, accidentals, notation }: Transposition): string {
+  if (accidentals === 'asWritten') return formatNoteName(note.name, notation);
+  return formatNoteName(spellPitch(note.pitch + semitones, accidentals), notation);
+}
+
+export function transposeChord(chord: Chord, transposition: Transposition): string {
+  const root = transposeNote(chord.root, transposition);
+  const bass = chord.bass ? `/${transposeNote(chord.bass, transposition)}` : '';
+  const suffix = chord.minorSuffix + chord.extension;
+  // Without parentheses, `F#b9` a semitone up would read as a chord on G flat.
+  const isAmbiguous = root.length === 1 && /^[#b♯♭]/.test(suffix);
+  return root + (isAmbiguous ? `(${suffix})` : suffix) + bass;
+}
+
+function transposeLine(line: string, transposition: Transposition): string {
+  return line.replace(BRACKET, (_bracket, content: string) => {
+    const texts = tokenizeBracket(content, transposition.notation).map(token =>
+      token.type === 'chord' ? transposeChord(token.chord, transposition) : token.text,
+    );
+    return `[${texts.join('')}]`;
+  });
+}
+
+/** Rewrites the chords and `{key}` directives of `body`. Every other character stays. */
+export function transposeBody(body: string, options: TransposeOptions): string {
+  const { sourceKey, notation } = options;
+  const targetKey = matchKeyMode(options.targetKey, sourceKey);
+  if (targetKey === sourceKey) return body;
+
+  let transposition = createTransposition({ sourceKey, targetKey, notation });
+  const lines = body.split('\n').map(line => {
+    const directive = parseDirective(line);
+    if (!directive) return transposeLine(line, transposition);
+
+    const key = directive.name === 'key' ? parseKey(directive.value, notation) : null;
+    if (!key) return line;
+    const movedKey = transposeKey(key.name, transposition.semitones);
+    transposition = createTransposition({ sourceKey: key.name, targetKey: movedKey, notation });
+    return line.replace(/\{[^}]*\}/, `{key: ${formatKey(movedKey, notation)}}`);
+  });
+  return lines.join('\n');
+}
