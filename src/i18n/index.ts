@@ -1,0 +1,3 @@
+export * from './AppError';
+export * from './createI18n';
+export * from './languages';

@@ -1,0 +1,6 @@
+export * from './colors';
+export * from './layout';
+export * from './metrics';
+export * from './motion';
+export * from './ThemeContext';
+export * from './typography';
