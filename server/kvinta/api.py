@@ -1,0 +1,34 @@
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+from starlette.types import Lifespan
+
+from kvinta.auth.router import router as auth_router
+from kvinta.bands.router import router as bands_router
+from kvinta.body_limit import BodyLimitMiddleware
+from kvinta.error_handlers import register_error_handlers
+from kvinta.health.router import router as health_router
+from kvinta.schemas import ErrorResponse
+from kvinta.songs.router import router as songs_router
+from kvinta.users.router import router as users_router
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    """Assemble the parts of the application that need no settings."""
+    app = FastAPI(
+        title="Kvinta API",
+        lifespan=lifespan,
+        generate_unique_id_function=_get_operation_id,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    for router in (health_router, auth_router, users_router, bands_router, songs_router):
+        app.include_router(router)
+    register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=5)
+    return app
+
+
+def _get_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)

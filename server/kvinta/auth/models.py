@@ -1,0 +1,14 @@
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from sqlmodel import Field, SQLModel
+
+
+class LoginRow(SQLModel, table=True):
+    """One signed-in device. Deleting the row revokes its access and refresh tokens."""
+
+    __tablename__ = "logins"
+
+    id: UUID = Field(default_factory=uuid4, primary_key=True)
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)
+    expires_at: datetime

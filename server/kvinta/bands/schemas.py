@@ -1,0 +1,25 @@
+from uuid import UUID, uuid4
+
+from pydantic import Field
+
+from kvinta.bands.models import Role
+from kvinta.schemas import ApiSchema, Name, UtcTimestamp
+
+
+class Band(ApiSchema):
+    id: UUID
+    name: str
+    role: Role = Field(description="The role of the current user.")
+    member_count: int
+    revision: int = Field(description="Incremented by every change of the band's content.")
+    created_by: UUID | None
+    created_at: UtcTimestamp
+
+
+class BandList(ApiSchema):
+    items: list[Band]
+
+
+class BandCreate(ApiSchema):
+    id: UUID = Field(default_factory=uuid4)
+    name: Name

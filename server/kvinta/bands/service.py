@@ -1,0 +1,42 @@
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col, func, select
+
+from kvinta.bands.models import BandRow, MembershipRow, Role
+from kvinta.bands.schemas import Band, BandCreate
+from kvinta.errors import IdTakenError
+
+
+def list_bands(session: Session, user_id: UUID) -> list[Band]:
+    """Return the user's bands in the order in which they joined them."""
+    member_count_query = (
+        select(func.count())
+        .where(MembershipRow.band_id == BandRow.id)
+        .correlate(BandRow)
+        .scalar_subquery()
+    )
+    rows = session.exec(
+        select(BandRow, MembershipRow.role, member_count_query)
+        .join(MembershipRow)
+        .where(MembershipRow.user_id == user_id)
+        .order_by(col(MembershipRow.joined_at), col(BandRow.id))
+    )
+    return [
+        Band(**band.model_dump(), role=role, member_count=member_count)
+        for band, role, member_count in rows
+    ]
+
+
+def create_band(session: Session, user_id: UUID, request: BandCreate) -> Band:
+    """Create a band with the user as its admin. A repeated request returns the stored band."""
+    row = BandRow(id=request.id, name=request.name, created_by=user_id)
+    statement = insert(BandRow).values(row.model_dump()).on_conflict_do_nothing()
+    inserted_id = session.scalar(statement.returning(col(BandRow.id)))
+    if inserted_id is not None:
+        session.add(MembershipRow(band_id=inserted_id, user_id=user_id, role=Role.ADMIN))
+
+    for band in list_bands(session, user_id):
+        if band.id == request.id and band.created_by == user_id:
+            return band
+    raise IdTakenError(f"id={request.id} belongs to another band")

@@ -1,0 +1,72 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Annotated
+
+from anyio import Semaphore
+from fastapi import Depends, Request
+from fastapi.concurrency import contextmanager_in_threadpool
+from psycopg.errors import UniqueViolation
+from sqlalchemy import URL, make_url
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.orm import sessionmaker
+from sqlmodel import Session, SQLModel, create_engine
+
+from kvinta.errors import ApiError
+
+CONNECTION_POOL_SIZE = 10
+CONNECT_TIMEOUT_SECONDS = 5
+
+
+def build_driver_url(database_url: str) -> URL:
+    """Select psycopg 3 for a `postgresql://` or `postgres://` URL."""
+    return make_url(database_url).set(drivername="postgresql+psycopg")
+
+
+def insert_unique_row(session: Session, row: SQLModel, duplicate_error: ApiError) -> None:
+    """Insert `row`, or raise `duplicate_error`. Unlike a prior SELECT, this is free of races."""
+    session.add(row)
+    try:
+        session.flush()
+    except IntegrityError as error:
+        if isinstance(error.orig, UniqueViolation):
+            raise duplicate_error from error
+        raise
+
+
+class Database:
+    def __init__(self, database_url: str) -> None:
+        self.engine = create_engine(
+            build_driver_url(database_url),
+            pool_size=CONNECTION_POOL_SIZE,
+            pool_pre_ping=True,
+            hide_parameters=True,
+            connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        )
+        self._session_factory = sessionmaker(self.engine, class_=Session, expire_on_commit=False)
+        # Requests queue here instead of in the connection pool. There they would block every
+        # worker thread, and the requests that hold a connection need a thread to finish.
+        self._semaphore = Semaphore(CONNECTION_POOL_SIZE)
+
+    @asynccontextmanager
+    async def begin_transaction(self) -> AsyncIterator[Session]:
+        """Commit when the block ends, or roll back when it raises."""
+        transaction = contextmanager_in_threadpool(self._session_factory.begin())
+        async with self._semaphore, transaction as session:
+            yield session
+
+
+async def get_database(request: Request) -> Database:
+    database: Database = request.app.state.database
+    return database
+
+
+DatabaseDependency = Annotated[Database, Depends(get_database)]
+
+
+async def get_session(database: DatabaseDependency) -> AsyncIterator[Session]:
+    async with database.begin_transaction() as session:
+        yield session
+
+
+# scope="function" commits before the response is sent, so a failed commit is not a 200.
+SessionDependency = Annotated[Session, Depends(get_session, scope="function")]

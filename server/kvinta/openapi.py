@@ -1,0 +1,8 @@
+"""`python -m kvinta.openapi` prints the OpenAPI document."""
+
+import json
+
+from kvinta.api import create_api
+
+if __name__ == "__main__":
+    print(json.dumps(create_api().openapi(), indent=2))

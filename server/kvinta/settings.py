@@ -1,0 +1,37 @@
+from pydantic import Field, PostgresDsn, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_SECRET_KEY_LENGTH = 32
+
+
+class Settings(BaseSettings):
+    """Each field is read from the environment variable of the same name in upper case."""
+
+    model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
+
+    database_url: PostgresDsn = Field(description="a URL such as postgresql://localhost/kvinta")
+    secret_key: SecretStr = Field(
+        min_length=MIN_SECRET_KEY_LENGTH,
+        description=f"a random string of at least {MIN_SECRET_KEY_LENGTH} characters",
+    )
+    password_hash_rounds: int = Field(
+        default=12, ge=4, le=31, description="a bcrypt cost from 4 to 31"
+    )
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with one line per missing or invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        raise SystemExit(_format_settings_error(error)) from None
+
+
+def _format_settings_error(error: ValidationError) -> str:
+    lines = []
+    for detail in error.errors():
+        field_name = str(detail["loc"][0])
+        problem = "is not set" if detail["type"] == "missing" else "is invalid"
+        expected = Settings.model_fields[field_name].description
+        lines.append(f"{field_name.upper()} {problem}: expected {expected}.")
+    return "\n".join(lines)

@@ -1,0 +1,1 @@
+"""Idempotent writes, conflict resolution and revision paging for entities that clients sync."""

@@ -1,0 +1,42 @@
+from datetime import datetime
+from typing import Any, Protocol
+from uuid import UUID
+
+from sqlalchemy.dialects.postgresql import JSONB
+from sqlmodel import BigInteger, Field, Index, SQLModel
+
+from kvinta.clock import get_current_time
+
+
+class RevisionCounter(Protocol):
+    """The row that owns a collection, such as the band of a song."""
+
+    revision: int
+
+
+class VersionedRow(SQLModel):
+    """The columns of every synced table. A row with `is_deleted` is a tombstone."""
+
+    id: UUID = Field(primary_key=True)
+    version_id: UUID
+    revision: int = Field(sa_type=BigInteger)
+    is_deleted: bool = False
+    updated_at: datetime
+    updated_by: UUID | None = Field(foreign_key="users.id", ondelete="SET NULL")
+
+
+class WriteLogRow(SQLModel, table=True):
+    """The outcome of a processed write, from which a repeated request is answered.
+
+    The entity's own `version_id` is not enough: another write can replace it before the repeat
+    arrives, and a lost response can hold the only copy of an overwritten version.
+    """
+
+    __tablename__ = "write_log"
+    __table_args__ = (Index("ix_write_log_user_id_created_at", "user_id", "created_at"),)
+
+    entity_id: UUID = Field(primary_key=True)
+    version_id: UUID = Field(primary_key=True)
+    user_id: UUID = Field(primary_key=True, foreign_key="users.id", ondelete="CASCADE")
+    conflict: dict[str, Any] | None = Field(sa_type=JSONB)
+    created_at: datetime = Field(default_factory=get_current_time)

@@ -1,0 +1,102 @@
+from collections.abc import Mapping
+from typing import Generic
+from uuid import UUID
+
+from sqlmodel import Session
+
+from kvinta.database import insert_unique_row
+from kvinta.errors import IdTakenError, NotFoundError
+from kvinta.versioning.models import RevisionCounter, VersionedRow
+from kvinta.versioning.schemas import ChangeRequest, Conflict, ItemT, WriteRequest, WriteResult
+from kvinta.versioning.write_log import WriteLog
+
+
+def reject_tombstone(row: VersionedRow) -> None:
+    if row.is_deleted:
+        raise NotFoundError(f"id={row.id} is deleted")
+
+
+class VersionedWriter(Generic[ItemT]):
+    """Applies one user's writes to one collection.
+
+    The caller must hold a row lock on `counter`. Revisions then commit in order, so a client
+    that pages by revision misses no change.
+    """
+
+    def __init__(
+        self, session: Session, user_id: UUID, counter: RevisionCounter, schema: type[ItemT]
+    ) -> None:
+        self._session = session
+        self._user_id = user_id
+        self._counter = counter
+        self._schema = schema
+        self._log = WriteLog(session, user_id)
+
+    def insert_row(self, row: VersionedRow, request: WriteRequest) -> ItemT:
+        self._stamp_version(row, request)
+        insert_unique_row(self._session, row, IdTakenError(f"id={row.id} is already in use"))
+        self._log.add_entry(row.id, request.version_id)
+        return self._schema.model_validate(row)
+
+    def update_row(
+        self, row: VersionedRow, request: ChangeRequest, content: Mapping[str, object]
+    ) -> WriteResult[ItemT]:
+        self._reload_row(row)
+        reject_tombstone(row)
+        return self._apply_change(row, request, content)
+
+    def delete_row(
+        self, row: VersionedRow, request: ChangeRequest, empty_content: Mapping[str, object]
+    ) -> WriteResult[ItemT]:
+        """Turn `row` into a tombstone whose content columns hold `empty_content`."""
+        self._reload_row(row)
+        return self._apply_change(row, request, {**empty_content, "is_deleted": True})
+
+    def _reload_row(self, row: VersionedRow) -> None:
+        """Callers read `row` to find its owner, so it can predate the lock on `counter`."""
+        self._session.refresh(row)
+
+    def _apply_change(
+        self, row: VersionedRow, request: ChangeRequest, values: Mapping[str, object]
+    ) -> WriteResult[ItemT]:
+        if entry := self._log.find_entry(row.id, request.version_id):
+            return self._build_result(row, self._restore_conflict(entry.conflict))
+        if row.is_deleted or row.version_id == request.version_id:
+            return self._build_result(row, None)
+
+        conflict = self._resolve_conflict(row, request)
+        if conflict is None or conflict.winner == "request":
+            row.sqlmodel_update(dict(values))
+            self._stamp_version(row, request)
+        self._log.add_entry(row.id, request.version_id, conflict)
+        return self._build_result(row, conflict)
+
+    def _resolve_conflict(
+        self, row: VersionedRow, request: ChangeRequest
+    ) -> Conflict[ItemT] | None:
+        if request.base_version_id in (None, row.version_id):
+            return None
+        if request.updated_at < row.updated_at:
+            return Conflict(winner="stored", overwritten=None)
+        return Conflict(winner="request", overwritten=self._schema.model_validate(row))
+
+    def _restore_conflict(self, data: Mapping[str, object] | None) -> Conflict[ItemT] | None:
+        if data is None:
+            return None
+        if data["winner"] == "stored":
+            return Conflict(winner="stored", overwritten=None)
+        overwritten = self._schema.model_validate(data["overwritten"])
+        return Conflict(winner="request", overwritten=overwritten)
+
+    def _stamp_version(self, row: VersionedRow, request: WriteRequest) -> None:
+        self._counter.revision += 1
+        row.revision = self._counter.revision
+        row.version_id = request.version_id
+        row.updated_at = request.updated_at
+        row.updated_by = self._user_id
+
+    def _build_result(
+        self, row: VersionedRow, conflict: Conflict[ItemT] | None
+    ) -> WriteResult[ItemT]:
+        item = None if row.is_deleted else self._schema.model_validate(row)
+        return WriteResult(item=item, conflict=conflict)
