@@ -1,0 +1,24 @@
+import type { Platform } from '../platform';
+import { createNativeAppLifecycle } from './nativeAppLifecycle';
+import { createNativeFileSystem } from './nativeFileSystem';
+import { createNativeHaptics } from './nativeHaptics';
+import { createNativeNetworkStatus } from './nativeNetworkStatus';
+import { createNativeTokenStore } from './nativeTokenStore';
+import { createNativeWakeLock } from './nativeWakeLock';
+
+/** babel.config.js replaces it at bundle time with the environment variable of the same name. */
+declare const KVINTA_API_URL: string;
+
+export function createNativePlatform(): Platform {
+  return {
+    apiUrl: KVINTA_API_URL,
+    // iOS chooses among the languages in CFBundleLocalizations of Info.plist.
+    locale: new Intl.DateTimeFormat().resolvedOptions().locale,
+    appLifecycle: createNativeAppLifecycle(),
+    fileSystem: createNativeFileSystem(),
+    haptics: createNativeHaptics(),
+    networkStatus: createNativeNetworkStatus(),
+    tokenStore: createNativeTokenStore(),
+    wakeLock: createNativeWakeLock(),
+  };
+}
