@@ -1,0 +1,61 @@
+import { createStore, del, entries, set } from 'idb-keyval';
+import { v4 as createUuid } from 'uuid';
+
+import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
+import {
+  createFakeFileSystem,
+  type FakeFileSystem,
+  type FileSystemEntry,
+} from '../fakes/fakeFileSystem';
+import { createFakeNetworkStatus, type FakeNetworkStatus } from '../fakes/fakeNetworkStatus';
+import { createFakeTokenStore } from '../fakes/fakeTokenStore';
+import { failRequestsWhileOffline } from './failRequestsWhileOffline';
+import { readSessionValue, writeSessionValue } from './sessionValues';
+
+async function createPersistentFileSystem(): Promise<FakeFileSystem> {
+  const deviceId = readSessionValue('deviceId') ?? createUuid();
+  writeSessionValue('deviceId', deviceId);
+  const database = createStore(`kvinta-device-${deviceId}`, 'files');
+
+  return createFakeFileSystem({
+    initialEntries: await entries<string, FileSystemEntry>(database),
+    onChange: (path, entry) =>
+      entry === undefined ? del(path, database) : set(path, entry, database),
+  });
+}
+
+function createPersistentNetworkStatus(): FakeNetworkStatus {
+  const networkStatus = createFakeNetworkStatus();
+
+  function applyStoredValue(): void {
+    networkStatus.setConnected(readSessionValue('isConnected') ?? true);
+  }
+
+  applyStoredValue();
+  // The dev panel writes the value from the parent frame, which shares this sessionStorage.
+  window.addEventListener('storage', applyStoredValue);
+  window.addEventListener('online', () => networkStatus.setConnected(true));
+  window.addEventListener('offline', () => networkStatus.setConnected(false));
+  networkStatus.subscribe(isConnected => writeSessionValue('isConnected', isConnected));
+  return networkStatus;
+}
+
+/** Returns fakes whose state belongs to this browser tab and survives a reload. */
+export async function createBrowserPlatform(): Promise<FakePlatform> {
+  const platform = createFakePlatform({
+    apiUrl: readSessionValue('apiUrl') ?? import.meta.env.KVINTA_API_URL,
+    locale: navigator.language,
+    fileSystem: await createPersistentFileSystem(),
+    networkStatus: createPersistentNetworkStatus(),
+    tokenStore: createFakeTokenStore({
+      initialTokens: readSessionValue('tokens'),
+      onChange: tokens => writeSessionValue('tokens', tokens),
+    }),
+  });
+
+  failRequestsWhileOffline(platform.networkStatus);
+  document.addEventListener('visibilitychange', () => {
+    platform.appLifecycle.setForeground(!document.hidden);
+  });
+  return platform;
+}

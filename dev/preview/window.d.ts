@@ -1,0 +1,8 @@
+import type { FakePlatform } from '../fakes/createFakePlatform';
+
+declare global {
+  interface Window {
+    /** The fakes behind the app, for the dev panel and for tests. Set before the app renders. */
+    kvintaDevice: FakePlatform;
+  }
+}

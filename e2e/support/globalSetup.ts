@@ -1,0 +1,1 @@
+export { startServerAndPreview as default } from './preview';
