@@ -1,3 +1,4 @@
 export * from './AppError';
 export * from './createI18n';
 export * from './languages';
+export * from './useLanguage';

@@ -2,3 +2,4 @@ export type * from './device';
 export type * from './fileSystem';
 export type * from './platform';
 export type * from './tokenStore';
+export * from './PlatformContext';

@@ -1,0 +1,9 @@
+import type { components } from './generated/schema';
+
+/** The request and response bodies of the server's OpenAPI file, by name. */
+export type Schemas = components['schemas'];
+
+export type Band = Schemas['Band'];
+export type Role = Band['role'];
+export type Song = Schemas['Song'];
+export type User = Schemas['User'];

@@ -1,0 +1,30 @@
+import { type ReactElement, useContext } from 'react';
+
+import { ActiveBandContext } from '../features/bands';
+import { BandPickerScreen } from '../screens/BandPickerScreen';
+import { SongEditorScreen } from '../screens/SongEditorScreen';
+import { SongScreen } from '../screens/SongScreen';
+import { SongsScreen } from '../screens/SongsScreen';
+import { SCREEN_OPTIONS, Stack } from './stack';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+
+const EDITOR_OPTIONS = { animation: 'slide_from_bottom' } as const;
+
+export function SignedInNavigator(): ReactElement {
+  const activeBand = useContext(ActiveBandContext);
+  if (!activeBand) {
+    return <BandPickerScreen />;
+  }
+  return (
+    <ThemedNavigationContainer>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+        <Stack.Screen name="Home" component={SongsScreen} />
+        {/* A change of band closes every screen of this group. */}
+        <Stack.Group navigationKey={activeBand.id}>
+          <Stack.Screen name="Song" component={SongScreen} />
+          <Stack.Screen name="SongEditor" component={SongEditorScreen} options={EDITOR_OPTIONS} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </ThemedNavigationContainer>
+  );
+}

@@ -1,0 +1,35 @@
+import type { Context, PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import { AccountContext } from '../features/auth';
+import { ActiveBandContext, BandsContext, getActiveBand } from '../features/bands';
+import { ChartPreferencesContext } from '../features/chartView';
+import { DraftsContext } from '../features/editor';
+import { SongsContext } from '../features/songs';
+import { SyncContext } from '../features/syncStatus';
+import type { UserServices } from './createUserServices';
+
+type WrapChildren = (children: ReactNode) => ReactElement;
+
+function bindContext<Value>(Provider: Context<Value>, value: NoInfer<Value>): WrapChildren {
+  return children => <Provider value={value}>{children}</Provider>;
+}
+
+/** Gives each feature its service through the feature's own context. */
+export function UserServicesProvider({
+  services,
+  children,
+}: PropsWithChildren<{ services: UserServices }>): ReactNode {
+  const activeBand = useStore(services.bands.store, useShallow(getActiveBand));
+  const wrappers = [
+    bindContext(AccountContext, services.account),
+    bindContext(ActiveBandContext, activeBand ?? null),
+    bindContext(BandsContext, services.bands),
+    bindContext(ChartPreferencesContext, services.chartPreferences),
+    bindContext(DraftsContext, services.drafts),
+    bindContext(SongsContext, services.songs),
+    bindContext(SyncContext, services.sync),
+  ];
+  return wrappers.reduce<ReactNode>((content, wrapChildren) => wrapChildren(content), children);
+}

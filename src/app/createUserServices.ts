@@ -1,0 +1,84 @@
+import {
+  type AccountService,
+  type AuthService,
+  type AuthSession,
+  createProfileService,
+} from '../features/auth';
+import { type BandsService, createBandsService } from '../features/bands';
+import { type ChartPreferencesService, createChartPreferencesService } from '../features/chartView';
+import { createDraftsService, type DraftsService } from '../features/editor';
+import { createSongsService, type SongsService } from '../features/songs';
+import type { SyncService } from '../features/syncStatus';
+import type { Platform } from '../platform';
+import { createUserStorage } from '../storage';
+import { createBandReplica, createCollection, createSyncScheduler, loadSyncQueue } from '../sync';
+import { createSyncSteps } from './syncSteps';
+import { startSyncTriggers } from './syncTriggers';
+
+/** The services of the signed-in user. They are created from disk, without a request. */
+export interface UserServices {
+  account: AccountService;
+  bands: BandsService;
+  chartPreferences: ChartPreferencesService;
+  drafts: DraftsService;
+  songs: SongsService;
+  sync: SyncService;
+  stop(): Promise<void>;
+}
+
+interface UserServicesOptions {
+  platform: Platform;
+  auth: Pick<AuthService, 'signOut'>;
+  session: AuthSession;
+  /** Reports a failure of background work to the user. */
+  onError: (error: unknown) => void;
+}
+
+export async function createUserServices({
+  platform,
+  auth,
+  session: { api, userId },
+  onError,
+}: UserServicesOptions): Promise<UserServices> {
+  const { fileSystem } = platform;
+  const storage = createUserStorage({ fileSystem, userId, onWriteError: onError });
+  const [profile, bands, queue, chartPreferences, drafts] = await Promise.all([
+    createProfileService(api, storage),
+    createBandsService(api, storage),
+    loadSyncQueue(storage.documents),
+    createChartPreferencesService(storage),
+    createDraftsService(storage),
+  ]);
+
+  const replicas = { songs: createBandReplica('songs', api, storage.cache) };
+  const songs = createSongsService({
+    collection: createCollection('songs', replicas.songs, queue),
+    replica: replicas.songs,
+    userId,
+  });
+
+  const scheduler = createSyncScheduler(createSyncSteps({ api, queue, replicas, bands, profile }));
+  const stopSyncTriggers = startSyncTriggers({ platform, scheduler, queue, bands, profile });
+
+  async function stopServices(): Promise<void> {
+    stopSyncTriggers();
+    scheduler.stop();
+    await storage.close();
+  }
+
+  async function signOut(): Promise<void> {
+    await stopServices();
+    await storage.erase().catch(onError);
+    await auth.signOut();
+  }
+
+  return {
+    account: { ...profile, signOut },
+    bands,
+    chartPreferences,
+    drafts,
+    songs,
+    sync: { queue, scheduler },
+    stop: stopServices,
+  };
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField, type FormTextFieldProps } from '../../components';
+
+export function EmailField<Values extends FieldValues, Output>(
+  fieldProps: Omit<FormTextFieldProps<Values, Output>, 'label'>,
+): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormTextField
+      label={t('auth.email')}
+      inputMode="email"
+      autoComplete="email"
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="next"
+      submitBehavior="submit"
+      {...fieldProps}
+    />
+  );
+}

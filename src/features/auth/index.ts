@@ -1,0 +1,5 @@
+export * from './authService';
+export * from './contexts';
+export * from './profileService';
+export * from './SignInForm';
+export * from './SignUpForm';

@@ -1,0 +1,19 @@
+import type { TFunction } from 'i18next';
+import { z } from 'zod';
+
+import { limits } from '../../api';
+
+export function createEmailSchema(t: TFunction): z.ZodType<string, string> {
+  return z
+    .string()
+    .trim()
+    .pipe(z.email(t('auth.emailInvalid')));
+}
+
+export function createNewPasswordSchema(t: TFunction): z.ZodString {
+  const { minPasswordLength, maxPasswordLength } = limits;
+  return z
+    .string()
+    .min(minPasswordLength, t('auth.passwordTooShort', { limit: minPasswordLength }))
+    .max(maxPasswordLength, t('common.tooLong', { limit: maxPasswordLength }));
+}

@@ -1,0 +1,5 @@
+export * from './BandList';
+export * from './bandsService';
+export * from './BandSwitcher';
+export * from './contexts';
+export * from './CreateBandSheet';

@@ -1,0 +1,58 @@
+import Music from 'lucide-react-native/icons/music';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState } from '../../components';
+import { useCanEdit } from '../bands';
+import { SyncPlaceholder, useSyncRefreshControl } from '../syncStatus';
+import { SongRow } from './SongRow';
+import { useBandSongs, useHasLoadedSongs } from './SongsContext';
+import { SongSearchResults } from './SongSearchResults';
+
+interface BandSongListProps {
+  bandId: string;
+  query: string;
+  onOpenSong: (songId: string) => void;
+  onCreateSong: () => void;
+}
+
+export function BandSongList({
+  bandId,
+  query,
+  onOpenSong,
+  onCreateSong,
+}: BandSongListProps): ReactElement {
+  const { t } = useTranslation();
+  const songs = useBandSongs(bandId);
+  const hasLoaded = useHasLoadedSongs(bandId);
+  const canEdit = useCanEdit(bandId);
+  const refreshControl = useSyncRefreshControl();
+
+  if (songs.length === 0 && !hasLoaded) {
+    return <SyncPlaceholder failureTitle={t('songs.loadFailed')} />;
+  }
+  if (songs.length === 0) {
+    return (
+      <EmptyState
+        icon={Music}
+        title={t('songs.emptyTitle')}
+        message={t(canEdit ? 'songs.emptyEditorMessage' : 'songs.emptyMemberMessage')}
+        refreshControl={refreshControl}
+      >
+        {canEdit && (
+          <Button variant="outlined" label={t('songs.addFirstSong')} onPress={onCreateSong} />
+        )}
+      </EmptyState>
+    );
+  }
+  return (
+    <SongSearchResults
+      songs={songs}
+      query={query}
+      renderSong={(song, resultQuery) => (
+        <SongRow song={song} query={resultQuery} onPress={() => onOpenSong(song.id)} />
+      )}
+      refreshControl={refreshControl}
+    />
+  );
+}

@@ -1,0 +1,5 @@
+export * from './AnimatedSongIcon';
+export * from './BandSongList';
+export * from './SongIcon';
+export * from './SongsContext';
+export * from './songsService';

@@ -1,0 +1,3 @@
+export * from './SyncContext';
+export * from './SyncPlaceholder';
+export * from './useSyncRefreshControl';

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, Screen, ScreenTitle, SearchField } from '../components';
+import { BandSwitcher, useActiveBand, useCanEdit } from '../features/bands';
+import { BandSongList } from '../features/songs';
+import { sizes, spacing } from '../theme';
+
+export function SongsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const band = useActiveBand();
+  const canEdit = useCanEdit(band.id);
+  const [query, setQuery] = useState('');
+  const openEditor = (): void => navigation.navigate('SongEditor', {});
+
+  return (
+    <Screen>
+      <BandSwitcher />
+      <ScreenTitle title={t('songs.title')}>
+        {canEdit && (
+          <IconButton
+            variant="filled"
+            icon={Plus}
+            label={t('songs.newSong')}
+            onPress={openEditor}
+          />
+        )}
+      </ScreenTitle>
+      <View style={styles.search}>
+        <SearchField
+          value={query}
+          placeholder={t('songs.searchPlaceholder')}
+          onChangeText={setQuery}
+        />
+      </View>
+      <BandSongList
+        key={band.id}
+        bandId={band.id}
+        query={query}
+        onOpenSong={songId => navigation.navigate('Song', { songId })}
+        onCreateSong={openEditor}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.sm },
+});

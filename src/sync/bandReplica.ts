@@ -1,0 +1,152 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { ApiClient } from '../api';
+import type { DocumentStore } from '../storage';
+import { createShardedCache, type ShardedCache, type Snapshot } from './shardedCache';
+import type { Entities, ItemsState, Replica } from './types';
+
+type BandEntityType = 'songs';
+
+export interface BandReplicaState<Item> extends ItemsState<Item> {
+  /** The bands whose content has been read from the cache or the server. */
+  loadedBandIds: ReadonlySet<string>;
+}
+
+/** Band content, pulled incrementally by revision and cached per band. */
+export interface BandReplica<Item> extends Replica<Item> {
+  store: StoreApi<BandReplicaState<Item>>;
+  loadFromCache(bandId: string): Promise<void>;
+  /** Sends no request if the replica already has `serverRevision`. */
+  pullChanges(bandId: string, serverRevision: number): Promise<void>;
+  /** Removes the content of every other band from memory and disk. */
+  retainBands(bandIds: readonly string[]): Promise<void>;
+}
+
+interface Page<Item> {
+  items: Item[];
+  deletedIds: string[];
+  revision: number;
+  hasMore: boolean;
+}
+
+interface Partition<Item> extends Snapshot<Item> {
+  cache: ShardedCache<Item>;
+  isLoaded: boolean;
+}
+
+/** A page holds 500 songs, which takes longer than an ordinary request on a slow connection. */
+const PAGE_TIMEOUT_MS = 60_000;
+
+export function createBandReplica<Type extends BandEntityType>(
+  entityType: Type,
+  api: ApiClient,
+  cacheDocuments: DocumentStore,
+): BandReplica<Entities[Type]> {
+  type Item = Entities[Type];
+
+  const partitions = new Map<string, Partition<Item>>();
+  const store = createStore<BandReplicaState<Item>>(() => ({
+    items: new Map(),
+    loadedBandIds: new Set(),
+  }));
+
+  function publishState(): void {
+    const items = new Map<string, Item>();
+    const loadedBandIds = new Set<string>();
+    partitions.forEach((partition, bandId) => {
+      partition.items.forEach(item => items.set(item.id, item));
+      if (partition.isLoaded) {
+        loadedBandIds.add(bandId);
+      }
+    });
+    store.setState({ items, loadedBandIds });
+  }
+
+  async function getPartition(bandId: string): Promise<Partition<Item>> {
+    const existingPartition = partitions.get(bandId);
+    if (existingPartition) {
+      return existingPartition;
+    }
+    const cache = createShardedCache<Item>(cacheDocuments, `${entityType}/${bandId}`);
+    const snapshot = await cache.read();
+    const items = new Map<string, Item>();
+    const partition = { revision: 0, items, ...snapshot, cache, isLoaded: snapshot !== null };
+    partitions.set(bandId, partition);
+    publishState();
+    return partition;
+  }
+
+  function setItem(partition: Partition<Item>, id: string, item: Item | null): void {
+    if (item === null) {
+      partition.items.delete(id);
+    } else {
+      partition.items.set(id, item);
+    }
+    partition.cache.markChanged(id);
+  }
+
+  async function pullPage(bandId: string, partition: Partition<Item>): Promise<Page<Item>> {
+    const page = await api.request<Page<Item>>({
+      url: `/${entityType}`,
+      params: { bandId, sinceRevision: partition.revision },
+      timeout: PAGE_TIMEOUT_MS,
+    });
+    page.items.forEach(item => setItem(partition, item.id, item));
+    page.deletedIds.forEach(id => setItem(partition, id, null));
+    partition.revision = page.revision;
+    partition.isLoaded = true;
+    return page;
+  }
+
+  async function pullChanges(bandId: string, serverRevision: number): Promise<void> {
+    const partition = await getPartition(bandId);
+    if (partition.isLoaded && partition.revision === serverRevision) {
+      return;
+    }
+    let page = await pullPage(bandId, partition);
+    if (page.hasMore) {
+      // Publishing copies every item, so only the first and the last page are published.
+      publishState();
+    }
+    try {
+      while (page.hasMore) {
+        page = await pullPage(bandId, partition);
+      }
+    } finally {
+      publishState();
+      await partition.cache.write(partition);
+    }
+  }
+
+  async function applyWriteResult(entity: Item, serverItem: Item | null): Promise<void> {
+    if (entity.bandId === null) {
+      return;
+    }
+    const partition = await getPartition(entity.bandId);
+    setItem(partition, entity.id, serverItem);
+    publishState();
+    await partition.cache.write(partition);
+  }
+
+  async function retainBands(bandIds: readonly string[]): Promise<void> {
+    const knownBandIds = new Set([
+      ...partitions.keys(),
+      ...(await cacheDocuments.list(entityType)),
+    ]);
+    for (const bandId of [...knownBandIds].filter(id => !bandIds.includes(id))) {
+      partitions.delete(bandId);
+      publishState();
+      await cacheDocuments.delete(`${entityType}/${bandId}`);
+    }
+  }
+
+  return {
+    store,
+    loadFromCache: async bandId => {
+      await getPartition(bandId);
+    },
+    pullChanges,
+    applyWriteResult,
+    retainBands,
+  };
+}

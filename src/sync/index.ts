@@ -1,0 +1,6 @@
+export * from './bandReplica';
+export * from './collection';
+export * from './pushEdits';
+export * from './syncQueue';
+export * from './syncScheduler';
+export type * from './types';
