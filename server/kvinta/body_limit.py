@@ -7,7 +7,10 @@ MAX_REQUEST_BODY_BYTES = 1_000_000
 
 
 class BodyLimitMiddleware:
-    """Stops reading a request body as soon as its declared or received size exceeds the limit."""
+    """Stops reading a request body as soon as its declared or received size exceeds the limit.
+
+    Starlette's RequestBodyLimitMiddleware answers in plain text, bypassing the error handlers.
+    """
 
     def __init__(self, app: ASGIApp) -> None:
         self.app = app

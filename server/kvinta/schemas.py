@@ -1,6 +1,5 @@
 """The base schema and the field types that features share."""
 
-from datetime import UTC, datetime
 from typing import Annotated
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, StringConstraints
@@ -27,10 +26,6 @@ def reject_nul(text: str) -> str:
     return text
 
 
-def convert_to_utc(timestamp: datetime) -> datetime:
-    return timestamp.astimezone(UTC)
-
-
 ShortText = Annotated[
     str,
     StringConstraints(strip_whitespace=True, max_length=MAX_NAME_LENGTH),
@@ -41,4 +36,3 @@ Name = Annotated[
     StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH),
     AfterValidator(reject_nul),
 ]
-UtcTimestamp = Annotated[datetime, AfterValidator(convert_to_utc)]

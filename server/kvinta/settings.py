@@ -1,15 +1,20 @@
+from typing import TypeVar
+
 from pydantic import Field, PostgresDsn, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
 
 
-class Settings(BaseSettings):
+class DatabaseSettings(BaseSettings):
     """Each field is read from the environment variable of the same name in upper case."""
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
     database_url: PostgresDsn = Field(description="a URL such as postgresql://localhost/kvinta")
+
+
+class Settings(DatabaseSettings):
     secret_key: SecretStr = Field(
         min_length=MIN_SECRET_KEY_LENGTH,
         description=f"a random string of at least {MIN_SECRET_KEY_LENGTH} characters",
@@ -19,10 +24,13 @@ class Settings(BaseSettings):
     )
 
 
-def load_settings() -> Settings:
+SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
+
+
+def load_settings(settings_type: type[SettingsT]) -> SettingsT:
     """Read the environment, or exit with one line per missing or invalid variable."""
     try:
-        return Settings()
+        return settings_type()
     except ValidationError as error:
         raise SystemExit(_format_settings_error(error)) from None
 

@@ -1,9 +1,10 @@
+from datetime import datetime
 from uuid import UUID, uuid4
 
 from pydantic import Field
 
 from kvinta.bands.models import Role
-from kvinta.schemas import ApiSchema, Name, UtcTimestamp
+from kvinta.schemas import ApiSchema, Name
 
 
 class Band(ApiSchema):
@@ -13,7 +14,7 @@ class Band(ApiSchema):
     member_count: int
     revision: int = Field(description="Incremented by every change of the band's content.")
     created_by: UUID | None
-    created_at: UtcTimestamp
+    created_at: datetime
 
 
 class BandList(ApiSchema):

@@ -1,10 +1,11 @@
+from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, NonNegativeInt, StringConstraints, model_validator
 
 from kvinta.notation import Notation
-from kvinta.schemas import ApiSchema, Name, ShortText, UtcTimestamp, reject_nul
+from kvinta.schemas import ApiSchema, Name, ShortText, reject_nul
 from kvinta.versioning.schemas import ChangeRequest, CreateRequest, RevisionPage, WriteResult
 
 MAX_BODY_LENGTH = 50_000
@@ -80,7 +81,7 @@ class Song(ApiSchema):
     sections: list[SongSection]
     version_id: UUID
     revision: int
-    updated_at: UtcTimestamp
+    updated_at: datetime
     updated_by: UUID | None
 
 

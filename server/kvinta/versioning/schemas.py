@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from pydantic import AfterValidator, AwareDatetime, Field
 
 from kvinta.clock import get_current_time
-from kvinta.schemas import ApiSchema, convert_to_utc
+from kvinta.schemas import ApiSchema
 
 UNIX_EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 
@@ -14,7 +14,7 @@ ItemT = TypeVar("ItemT", bound=ApiSchema)
 
 def clamp_timestamp(timestamp: datetime) -> datetime:
     """Keep a client with a fast clock from winning every later conflict."""
-    return convert_to_utc(max(UNIX_EPOCH, min(timestamp, get_current_time())))
+    return max(UNIX_EPOCH, min(timestamp, get_current_time())).astimezone(UTC)
 
 
 class WriteRequest(ApiSchema):

@@ -1,0 +1,86 @@
+"""Runs the API server for development: `server/.venv/bin/python -m dev.server`."""
+
+import argparse
+import os
+import signal
+import sys
+from collections.abc import Iterator
+from contextlib import ExitStack, contextmanager
+from types import FrameType
+
+import psycopg
+import uvicorn
+from sqlalchemy.exc import ArgumentError
+
+from dev.server.app import create_dev_app
+from dev.server.provisioning import (
+    create_database_if_missing,
+    create_temporary_database,
+    migrate_database,
+)
+from dev.server.seed import seed_database
+
+DEFAULT_DATABASE_URL = "postgresql://localhost/kvinta_dev"
+DEFAULT_HOST = "127.0.0.1"
+DEFAULT_PORT = 8000
+SHUTDOWN_TIMEOUT_SECONDS = 2
+SHUTDOWN_SIGNALS = (signal.SIGINT, signal.SIGTERM)
+
+
+def main() -> None:
+    arguments = parse_arguments()
+    for signal_number in SHUTDOWN_SIGNALS:
+        signal.signal(signal_number, handle_shutdown_signal)
+
+    with open_database(is_temporary=arguments.temporary_database) as database_url:
+        migrate_database(database_url)
+        if not arguments.no_seed:
+            seed_database(database_url)
+        uvicorn.run(
+            create_dev_app(database_url),
+            host=os.environ.get("HOST") or DEFAULT_HOST,
+            port=int(os.environ.get("PORT") or DEFAULT_PORT),
+            access_log=not arguments.temporary_database,
+            timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        )
+
+
+def parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(
+        prog="python -m dev.server", description="Reads DATABASE_URL, HOST and PORT."
+    )
+    parser.add_argument("--no-seed", action="store_true", help="add no sample data")
+    parser.add_argument(
+        "--temporary-database",
+        action="store_true",
+        help="use a new database on the server of DATABASE_URL, and drop it on exit",
+    )
+    return parser.parse_args()
+
+
+def handle_shutdown_signal(_signal_number: int, _frame: FrameType | None) -> None:
+    """Exit through `finally` blocks, and keep a second signal from interrupting them."""
+    for signal_number in SHUTDOWN_SIGNALS:
+        signal.signal(signal_number, signal.SIG_IGN)
+    sys.exit()
+
+
+@contextmanager
+def open_database(*, is_temporary: bool) -> Iterator[str]:
+    database_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
+    with ExitStack() as stack:
+        try:
+            if is_temporary:
+                database_url = stack.enter_context(create_temporary_database(database_url))
+            else:
+                create_database_if_missing(database_url)
+        except (psycopg.Error, ArgumentError, ValueError) as error:
+            sys.exit(
+                "Cannot open the database. Start PostgreSQL, or set DATABASE_URL, such as "
+                f"postgresql://user:password@localhost/kvinta_dev ({str(error).splitlines()[0]})"
+            )
+        yield database_url
+
+
+if __name__ == "__main__":
+    main()

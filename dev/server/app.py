@@ -1,0 +1,27 @@
+from starlette.middleware.cors import CORSMiddleware
+from starlette.types import ASGIApp
+
+from kvinta.main import create_app
+from kvinta.settings import Settings
+
+DEV_SECRET_KEY = "public-secret-key-for-development-only"
+DEV_PASSWORD_HASH_ROUNDS = 4
+LOCALHOST_ORIGIN_PATTERN = r"https?://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
+PREFLIGHT_MAX_AGE_SECONDS = 86_400
+
+
+def create_dev_app(database_url: str) -> ASGIApp:
+    settings = Settings(
+        database_url=database_url,
+        secret_key=DEV_SECRET_KEY,
+        password_hash_rounds=DEV_PASSWORD_HASH_ROUNDS,
+    )
+    # Unlike add_middleware, wrapping also puts CORS headers on a 500. Without them the browser
+    # preview would report a server error as a network failure.
+    return CORSMiddleware(
+        create_app(settings),
+        allow_origin_regex=LOCALHOST_ORIGIN_PATTERN,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        max_age=PREFLIGHT_MAX_AGE_SECONDS,
+    )

@@ -1,0 +1,73 @@
+"""Fills an empty database with the accounts and songs in dev/seed/."""
+
+from pathlib import Path
+
+import anyio
+from pydantic import TypeAdapter
+from sqlmodel import Session, select
+
+from dev.server.app import DEV_PASSWORD_HASH_ROUNDS
+from dev.server.song_file import read_song_file
+from kvinta.auth.passwords import PasswordHasher
+from kvinta.bands.models import MembershipRow, Role
+from kvinta.bands.schemas import BandCreate
+from kvinta.bands.service import create_band
+from kvinta.database import Database
+from kvinta.schemas import ApiSchema
+from kvinta.songs.service import create_song
+from kvinta.users.models import Language, UserRow
+from kvinta.users.service import create_user
+
+SEED_DIRECTORY = Path(__file__).parents[1] / "seed"
+YOUTH_BAND_SONG_STRIDE = 3
+
+
+class SeedAccount(ApiSchema):
+    email: str
+    password: str
+    display_name: str
+    role: Role
+
+
+def seed_database(database_url: str) -> None:
+    """Do nothing if the database already has a user."""
+    engine = Database(database_url).engine
+    with Session(engine) as session, session.begin():
+        if session.exec(select(UserRow).limit(1)).first() is None:
+            _insert_seed_data(session)
+    engine.dispose()
+
+
+def _insert_seed_data(session: Session) -> None:
+    accounts_json = (SEED_DIRECTORY / "accounts.json").read_bytes()
+    accounts = TypeAdapter(list[SeedAccount]).validate_json(accounts_json)
+    users = {account.role: _insert_user(session, account) for account in accounts}
+    rotated_users = {
+        Role.ADMIN: users[Role.LEADER],
+        Role.LEADER: users[Role.MEMBER],
+        Role.MEMBER: users[Role.ADMIN],
+    }
+    song_paths = sorted((SEED_DIRECTORY / "songs").glob("*.cho"))
+    _insert_band(session, "Evening Team", users, song_paths)
+    _insert_band(session, "Youth Band", rotated_users, song_paths[::YOUTH_BAND_SONG_STRIDE])
+
+
+def _insert_user(session: Session, account: SeedAccount) -> UserRow:
+    hasher = PasswordHasher(DEV_PASSWORD_HASH_ROUNDS)
+    return create_user(
+        session,
+        email=account.email,
+        password_hash=anyio.run(hasher.hash_password, account.password),
+        display_name=account.display_name,
+        language=Language.EN,
+    )
+
+
+def _insert_band(
+    session: Session, name: str, users: dict[Role, UserRow], song_paths: list[Path]
+) -> None:
+    band = create_band(session, users[Role.ADMIN].id, BandCreate(name=name))
+    for role in (Role.LEADER, Role.MEMBER):
+        session.add(MembershipRow(band_id=band.id, user_id=users[role].id, role=role))
+    for path in song_paths:
+        create_song(session, users[Role.LEADER].id, read_song_file(path, band.id))
