@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatKey } from '../../chart';
+import { AppText, BottomSheet, Button, SettingsRow, type SheetProps } from '../../components';
+import { spacing } from '../../theme';
+import { useAccountService } from '../auth';
+import { CapoControl } from './CapoControl';
+import { ChoiceRow } from './ChoiceRow';
+import { TextSizeRow } from './TextSizeRow';
+import type { ChartDisplay } from './useChartDisplay';
+
+interface DisplaySheetProps extends SheetProps {
+  display: ChartDisplay;
+}
+
+const MODES = ['chords', 'numbers', 'lyrics'] as const;
+const SPELLINGS = ['byKey', 'sharps', 'flats'] as const;
+const NOTATION_OPTIONS = [
+  { value: 'english', label: 'Bb · B' },
+  { value: 'german', label: 'B · H' },
+] as const;
+
+export function DisplaySheet({ display, isOpen, onClose }: DisplaySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccountService();
+  const { displayKey, writtenKey, mode, notation, spelling } = display.options;
+  return (
+    <BottomSheet isOpen={isOpen} onClose={onClose} title={t('chartView.display')}>
+      <TextSizeRow />
+      <ChoiceRow
+        label={t('chartView.show')}
+        options={MODES.map(value => ({ value, label: t(`chartView.modes.${value}`) }))}
+        value={mode}
+        onChange={display.setMode}
+      />
+      <ChoiceRow
+        preservesCase
+        label={t('chartView.noteNames')}
+        options={NOTATION_OPTIONS}
+        value={notation}
+        onChange={value => account.updateSettings({ notation: value })}
+      />
+      <View style={styles.songSettings}>
+        <ChoiceRow
+          label={t('chartView.spelling')}
+          options={SPELLINGS.map(value => ({ value, label: t(`chartView.spellings.${value}`) }))}
+          value={spelling}
+          onChange={display.setSpelling}
+        />
+        <SettingsRow label={t('chartView.capo')}>
+          <CapoControl display={display} />
+        </SettingsRow>
+      </View>
+      <Button
+        variant="outlined"
+        label={t('chartView.resetKey', { key: formatKey(writtenKey, notation) })}
+        isDisabled={displayKey === writtenKey}
+        onPress={() => display.selectKey(writtenKey)}
+      />
+      <AppText variant="caption" color="textSecondary" align="center" style={styles.note}>
+        {t('chartView.privateNote')}
+      </AppText>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  songSettings: { marginVertical: spacing.lg },
+  note: { marginTop: spacing.md },
+});

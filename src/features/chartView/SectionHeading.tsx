@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../../components';
+import { createThemedStyles, sizes, spacing } from '../../theme';
+
+export function SectionHeading({ name }: { name: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.heading}>
+      <AppText role="heading" variant="label" color="textSecondary" style={styles.name}>
+        {name}
+      </AppText>
+      <View style={styles.rule} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.lg + spacing.xs,
+    paddingBottom: spacing.xs,
+  },
+  name: { flexShrink: 1 },
+  rule: { flexGrow: 1, height: sizes.borderWidth, backgroundColor: colors.border },
+}));

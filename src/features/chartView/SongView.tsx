@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Song } from '../../api';
+import { Screen, ScreenHeader } from '../../components';
+import { useCanEdit } from '../bands';
+import { ChartHeader } from './ChartHeader';
+import { ChartToolbar } from './ChartToolbar';
+import { ChartView } from './ChartView';
+import { useChartPreferences, useChartPreferencesService } from './contexts';
+import { SongMenu } from './SongMenu';
+import { useChartDisplay } from './useChartDisplay';
+import { useStoredKeySelection } from './useStoredKeySelection';
+
+interface SongViewProps {
+  song: Song;
+  onBack: () => void;
+  onEdit: () => void;
+}
+
+export function SongView({ song, onBack, onEdit }: SongViewProps): ReactElement {
+  const { t } = useTranslation();
+  const canEdit = useCanEdit(song.bandId);
+  const { toggleKeyPicker } = useChartPreferencesService();
+  const isPickerOpen = useChartPreferences(state => state.isKeyPickerOpen);
+  const keySelection = useStoredKeySelection(song);
+  const display = useChartDisplay(song, keySelection);
+  const { options } = display;
+
+  return (
+    <Screen isFullWidth hasBottomInset={false}>
+      <ScreenHeader label={t('songs.title')} onBack={onBack}>
+        {canEdit && <SongMenu song={song} options={options} onEdit={onEdit} />}
+      </ScreenHeader>
+      <ChartView
+        song={song}
+        options={options}
+        header={<ChartHeader song={song} options={options} />}
+      />
+      <ChartToolbar
+        display={display}
+        isPickerOpen={isPickerOpen}
+        onTogglePicker={toggleKeyPicker}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import type { TextStyle, ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
+
+import { type Colors, fonts, sizes } from '../../theme';
+
+type ViewStyleName =
+  | 'line'
+  | 'blankLine'
+  | 'firstUnit'
+  | 'word'
+  | 'fragment'
+  | 'label'
+  | 'syllable'
+  | 'connector'
+  | 'hairline';
+type TextStyleName = 'lyric' | 'chord' | 'superscript' | 'labelWord' | 'comment';
+
+export type ChartStyles = Record<ViewStyleName, ViewStyle> & Record<TextStyleName, TextStyle>;
+
+const MIN_CHORD_SIZE = 12;
+const CHORD_SIZE_RATIO = 0.85;
+const SUPERSCRIPT_SIZE_RATIO = 0.72;
+// The fonts' own line heights. With less, iOS and Android clip diacritics such as Ů and Ô.
+const LYRIC_LINE_HEIGHT_RATIO = 1.52;
+const CHORD_LINE_HEIGHT_RATIO = 1.3;
+
+function createFontStyle(fontFamily: string, fontSize: number, color: string): TextStyle {
+  const ratio = fontFamily === fonts.chord ? CHORD_LINE_HEIGHT_RATIO : LYRIC_LINE_HEIGHT_RATIO;
+  return {
+    fontFamily,
+    fontSize,
+    color,
+    lineHeight: Math.round(fontSize * ratio),
+    flexShrink: 1,
+    minWidth: 0,
+  };
+}
+
+export function createChartStyles(textSize: number, colors: Colors): ChartStyles {
+  const chordSize = Math.max(MIN_CHORD_SIZE, textSize * CHORD_SIZE_RATIO);
+  const indent = Math.round(textSize * 0.8);
+  return StyleSheet.create<ChartStyles>({
+    // The padding indents every row, and `firstUnit` pulls the first row back out.
+    line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', paddingLeft: indent },
+    firstUnit: { marginLeft: -indent },
+    blankLine: { height: Math.round(textSize * 0.75) },
+    word: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', maxWidth: '100%' },
+    fragment: { maxWidth: '100%' },
+    label: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'flex-start',
+      alignSelf: 'flex-start',
+      marginRight: Math.round(chordSize * 0.45),
+    },
+    syllable: { flexDirection: 'row' },
+    // Has a width only where the label is wider than the syllable.
+    connector: { flexGrow: 1 },
+    hairline: {
+      position: 'absolute',
+      top: '56%',
+      left: '12%',
+      right: '12%',
+      height: sizes.borderWidth,
+      backgroundColor: colors.borderStrong,
+    },
+    lyric: createFontStyle(fonts.text, textSize, colors.text),
+    chord: createFontStyle(fonts.chord, chordSize, colors.accent),
+    superscript: createFontStyle(fonts.chord, chordSize * SUPERSCRIPT_SIZE_RATIO, colors.accent),
+    labelWord: createFontStyle(fonts.chord, chordSize, colors.textSecondary),
+    comment: {
+      ...createFontStyle(fonts.textItalic, chordSize, colors.textSecondary),
+      paddingVertical: 2,
+    },
+  });
+}

@@ -1,0 +1,8 @@
+export {
+  type ChartPreferencesService,
+  createChartPreferencesService,
+} from './chartPreferencesService';
+export { ChartPreferencesContext } from './contexts';
+export * from './KeyPicker';
+export * from './MissingSongView';
+export * from './SongView';

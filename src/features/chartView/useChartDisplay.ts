@@ -1,0 +1,43 @@
+import type { Song } from '../../api';
+import { type DisplayMode, type DisplayOptions, matchKeyMode, type Spelling } from '../../chart';
+import { usePlatform } from '../../platform';
+import { useUser } from '../auth';
+import { useChartPreferences, useChartPreferencesService, useSongPreferences } from './contexts';
+
+/** The source of the displayed key. Each screen decides where the choice is kept. */
+export interface KeySelection {
+  displayKey: string;
+  setDisplayKey: (key: string) => void;
+}
+
+export interface ChartDisplay {
+  options: DisplayOptions;
+  selectKey: (key: string) => void;
+  setMode: (mode: DisplayMode) => void;
+  setCapo: (fret: number) => void;
+  setSpelling: (spelling: Spelling) => void;
+}
+
+/** The user's view of `song`. None of its setters sends a request or changes the song. */
+export function useChartDisplay(song: Song, keySelection: KeySelection): ChartDisplay {
+  const { haptics } = usePlatform();
+  const preferences = useChartPreferencesService();
+  const { capo, spelling } = useSongPreferences(song.id);
+  const mode = useChartPreferences(state => state.mode);
+  const notation = useUser(user => user.notation);
+  const displayKey = matchKeyMode(keySelection.displayKey, song.key);
+
+  function selectKey(key: string): void {
+    if (key === displayKey) return;
+    haptics.trigger('selection');
+    keySelection.setDisplayKey(key);
+  }
+
+  return {
+    options: { writtenKey: song.key, displayKey, capo, spelling, notation, mode },
+    selectKey,
+    setMode: preferences.setMode,
+    setCapo: fret => preferences.setSongPreferences(song.id, { capo: fret }),
+    setSpelling: value => preferences.setSongPreferences(song.id, { spelling: value }),
+  };
+}
