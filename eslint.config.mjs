@@ -139,6 +139,11 @@ export default defineConfig(
   restrictImports(['src/platform/native/**/*.ts'], [LUCIDE_INDEX]),
   restrictImports(['src/{api,chart,storage,sync,utils}/**/*.ts'], [DEVICE_LIBRARIES, REACT_NATIVE]),
   {
+    // Augmenting a library's types requires interfaces that only extend another.
+    files: ['**/*.d.ts'],
+    rules: { '@typescript-eslint/no-empty-object-type': 'off' },
+  },
+  {
     files: ['*.{js,mjs}'],
     languageOptions: { globals: { ...globals.node, jest: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },

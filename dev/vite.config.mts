@@ -34,7 +34,7 @@ export default defineConfig(({ mode }) => {
       },
     },
     server: { port: 5173, strictPort: true },
-    // Only tests and benchmarks load the build, and they want readable stack traces.
+    // Only tests and benchmarks load the build, and they need readable stack traces.
     build: {
       outDir: '../build/preview',
       emptyOutDir: true,

@@ -11,7 +11,7 @@ export function DevPanel(): ReactElement {
     <aside className="dev-panel">
       <h1>Kvinta preview</h1>
       <p>
-        Each browser tab is a separate phone.{' '}
+        Each tab is a separate phone.{' '}
         <a href="/" target="_blank" rel="noopener">
           Open another
         </a>

@@ -10,10 +10,9 @@
 
 .phone-frame {
   flex: none;
-  padding: 28px 0 20px;
   overflow: hidden;
-  border: 8px solid light-dark(#000, #3a3a3a);
-  border-radius: 44px;
+  border: 10px solid light-dark(#000, #3a3a3a);
+  border-radius: 36px;
   background: light-dark(#fff, #000);
 
   iframe {
