@@ -1,0 +1,6 @@
+export { formatDirective, hasSectionTag } from './directives';
+export { importChart, type ImportedSong, type ImportOptions } from './importChart';
+export { getKeyAfterLines } from './references';
+export { DEFAULT_KEY } from './suggestKey';
+export { detectTonality, hasPlainB, type Tonality } from './tonality';
+export { SECTION_KINDS, SECTION_NAMES, type ChartLanguage } from './vocabulary';
