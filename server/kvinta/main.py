@@ -12,7 +12,7 @@ from kvinta.settings import Settings
 
 def create_app(settings: Settings) -> FastAPI:
     app = create_api(_manage_lifespan)
-    app.state.database = Database(str(settings.database_url))
+    app.state.database = Database(settings.database_url)
     app.state.password_hasher = PasswordHasher(settings.password_hash_rounds)
     app.state.token_codec = TokenCodec(settings.secret_key.get_secret_value())
     return app

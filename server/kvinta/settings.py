@@ -1,6 +1,6 @@
 from typing import TypeVar
 
-from pydantic import Field, PostgresDsn, SecretStr, ValidationError
+from pydantic import Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MIN_SECRET_KEY_LENGTH = 32
@@ -11,7 +11,11 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
-    database_url: PostgresDsn = Field(description="a URL such as postgresql://localhost/kvinta")
+    # PostgresDsn would reject the host-less URL of a Unix socket.
+    database_url: str = Field(
+        pattern=r"^postgres(ql)?(\+psycopg)?://",
+        description="a URL such as postgresql://localhost/kvinta",
+    )
 
 
 class Settings(DatabaseSettings):

@@ -4,7 +4,7 @@ from sqlmodel import Session, col, func, not_, select
 
 from kvinta.bands.access import ALL_ROLES, lock_band_for_editing, require_band_role
 from kvinta.bands.models import BandRow
-from kvinta.errors import NotFoundError, SongLimitReachedError
+from kvinta.errors import IdTakenError, NotFoundError, SongLimitReachedError
 from kvinta.notation import Notation
 from kvinta.songs.models import SongRow
 from kvinta.songs.schemas import Song, SongContent, SongCreate, SongUpdate
@@ -50,7 +50,9 @@ def get_song(session: Session, user_id: UUID, song_id: UUID) -> Song:
 def create_song(session: Session, user_id: UUID, request: SongCreate) -> Song:
     band = lock_band_for_editing(session, user_id, request.band_id)
     stored_row = session.get(SongRow, request.id)
-    if stored_row is not None and stored_row.band_id == band.id:
+    if stored_row is not None:
+        if stored_row.band_id != band.id:
+            raise IdTakenError(f"id={request.id} belongs to a song of another band")
         reject_tombstone(stored_row)
         return Song.model_validate(stored_row)
 

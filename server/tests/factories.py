@@ -1,0 +1,99 @@
+from datetime import UTC, datetime, timedelta
+from functools import cached_property, partialmethod
+from uuid import uuid4
+
+SECRET_KEY = "a-secret-key-that-only-the-tests-use"
+PASSWORD = "correct horse"
+SECTION = {"id": "verse-1", "name": "Verse", "lineStart": 0, "lineEnd": 2}
+SONG_CONTENT = {
+    "title": "Hello",
+    "key": "G",
+    "body": "{section: Verse}\n[G]Hello [D]world",
+    "sections": [SECTION],
+}
+
+
+class UserClient:
+    """Sends requests with one user's access token."""
+
+    def __init__(self, client, email, tokens):
+        self.client = client
+        self.email = email
+        self.access_token = tokens["accessToken"]
+        self.refresh_token = tokens["refreshToken"]
+
+    def request(self, method, path, **options):
+        headers = {"Authorization": f"Bearer {self.access_token}"} | options.pop("headers", {})
+        return self.client.request(method, path, headers=headers, **options)
+
+    get = partialmethod(request, "GET")
+    post = partialmethod(request, "POST")
+    put = partialmethod(request, "PUT")
+    patch = partialmethod(request, "PATCH")
+    delete = partialmethod(request, "DELETE")
+
+    @cached_property
+    def id(self):
+        return self.get("/users/me").json()["id"]
+
+
+def generate_id():
+    return str(uuid4())
+
+
+def format_time(offset_minutes):
+    return (datetime.now(UTC) + timedelta(minutes=offset_minutes)).isoformat()
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+def build_signup(**overrides):
+    email = f"{uuid4().hex}@example.com"
+    return {
+        "email": email,
+        "password": PASSWORD,
+        "displayName": "Eva",
+        "language": "en",
+    } | overrides
+
+
+def build_change(song, **overrides):
+    return {"versionId": generate_id(), "baseVersionId": song["versionId"]} | overrides
+
+
+def create_user_client(client, **overrides):
+    signup = build_signup(**overrides)
+    tokens = client.post("/auth/signup", json=signup).raise_for_status().json()
+    return UserClient(client, signup["email"], tokens)
+
+
+def create_band(user):
+    return user.post("/bands", json={"name": "Evening Team"}).raise_for_status().json()
+
+
+def post_song(user, band, **overrides):
+    return user.post("/songs", json=SONG_CONTENT | {"bandId": band["id"]} | overrides)
+
+
+def create_song(user, band, **overrides):
+    return post_song(user, band, **overrides).raise_for_status().json()
+
+
+def put_song(user, song, **overrides):
+    return user.put(f"/songs/{song['id']}", json=SONG_CONTENT | build_change(song, **overrides))
+
+
+def update_song(user, song, **overrides):
+    return put_song(user, song, **overrides).raise_for_status().json()
+
+
+def delete_song(user, song, **overrides):
+    response = user.delete(f"/songs/{song['id']}", params=build_change(song, **overrides))
+    return response.raise_for_status().json()
+
+
+def list_songs(user, band, since_revision=0):
+    response = user.get("/songs", params={"bandId": band["id"], "sinceRevision": since_revision})
+    return response.raise_for_status().json()

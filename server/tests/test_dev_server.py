@@ -1,0 +1,64 @@
+import json
+
+import pytest
+from fastapi.testclient import TestClient
+
+from dev.server.app import create_dev_app
+from dev.server.provisioning import create_temporary_database, migrate_database
+from dev.server.seed import SEED_DIRECTORY, seed_database
+from tests.factories import UserClient, list_songs
+
+ACCOUNTS = json.loads((SEED_DIRECTORY / "accounts.json").read_bytes())
+
+
+@pytest.fixture(scope="module")
+def seeded_url(server_url):
+    with create_temporary_database(server_url) as url:
+        migrate_database(url)
+        seed_database(url)
+        yield url
+
+
+@pytest.fixture(scope="module")
+def dev_client(seeded_url):
+    with TestClient(create_dev_app(seeded_url)) as client:
+        yield client
+
+
+def log_in(client, account):
+    return UserClient(client, account["email"], client.post("/auth/login", json=account).json())
+
+
+@pytest.mark.parametrize("account", ACCOUNTS)
+def test_account_has_its_listed_role_in_the_first_band_only(dev_client, account):
+    first_band, second_band = log_in(dev_client, account).get("/bands").json()["items"]
+
+    assert (first_band["name"], first_band["role"]) == ("Evening Team", account["role"])
+    assert second_band["role"] != account["role"]
+
+
+def test_first_band_has_every_seed_song(dev_client):
+    user = log_in(dev_client, ACCOUNTS[0])
+
+    songs = list_songs(user, user.get("/bands").json()["items"][0])["items"]
+
+    assert len(songs) == len(list((SEED_DIRECTORY / "songs").iterdir()))
+
+
+def test_second_seed_changes_nothing(dev_client, seeded_url):
+    user = log_in(dev_client, ACCOUNTS[0])
+    expected_bands = user.get("/bands").json()
+
+    seed_database(seeded_url)
+
+    assert user.get("/bands").json() == expected_bands
+
+
+@pytest.mark.parametrize(
+    ("origin", "is_allowed"),
+    [("http://localhost:5173", True), ("http://localhost.example.com", False)],
+)
+def test_cors_allows_only_localhost(dev_client, origin, is_allowed):
+    response = dev_client.get("/health", headers={"Origin": origin})
+
+    assert ("Access-Control-Allow-Origin" in response.headers) is is_allowed
