@@ -1,0 +1,54 @@
+import { v4 as createUuid } from 'uuid';
+
+import type { Band, Song, User } from '../../src/api';
+
+export const USER_ID = '00000000-0000-4000-8000-000000000001';
+export const BAND_ID = '00000000-0000-4000-8000-000000000002';
+
+const TIMESTAMP = '2026-01-01T10:00:00.000Z';
+
+export function createUser(overrides: Partial<User> = {}): User {
+  return {
+    id: USER_ID,
+    email: 'anna@example.com',
+    displayName: 'Anna',
+    language: 'en',
+    theme: 'system',
+    textSize: 19,
+    notation: 'english',
+    ...overrides,
+  };
+}
+
+export function createBand(overrides: Partial<Band> = {}): Band {
+  return {
+    id: BAND_ID,
+    name: 'Evening Team',
+    role: 'admin',
+    memberCount: 1,
+    revision: 1,
+    createdBy: USER_ID,
+    createdAt: TIMESTAMP,
+    ...overrides,
+  };
+}
+
+export function createSong(overrides: Partial<Song> = {}): Song {
+  return {
+    id: createUuid(),
+    bandId: BAND_ID,
+    title: 'Hello',
+    author: '',
+    key: 'G',
+    bpm: null,
+    timeSignature: '4/4',
+    notation: 'english',
+    body: '{section: Verse}\n[G]Hello [D]world',
+    sections: [],
+    versionId: createUuid(),
+    revision: 1,
+    updatedAt: TIMESTAMP,
+    updatedBy: USER_ID,
+    ...overrides,
+  };
+}

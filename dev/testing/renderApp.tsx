@@ -1,0 +1,59 @@
+import { act, render } from '@testing-library/react-native';
+
+import type { Band, Role, Song, User } from '../../src/api';
+import { App } from '../../src/app/App';
+import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
+import { createBand, createUser } from './factories';
+import { type MockHandler, type MockHttp, mockHttp } from './mockHttp';
+import { TOKENS } from './testServices';
+
+interface RenderAppOptions {
+  isSignedIn?: boolean;
+  user?: Partial<User>;
+  role?: Role;
+  bands?: Band[];
+  songs?: Song[];
+  routes?: MockHttp['routes'];
+  /** Pass the platform of an earlier render to restart the app on the same device. */
+  platform?: FakePlatform;
+}
+
+function createPageHandler(items: { bandId: string | null }[]): MockHandler {
+  return ({ params }) => ({
+    body: {
+      items: items.filter(item => item.bandId === params.bandId),
+      deletedIds: [],
+      revision: 1,
+      hasMore: false,
+    },
+  });
+}
+
+/** Lets the pending promises, and the renders that they cause, finish. */
+export async function flushPromises(): Promise<void> {
+  await act(() => new Promise(resolve => setTimeout(resolve, 0)));
+}
+
+/** Renders the whole app after its first sync. Writes are unreachable unless `routes` has them. */
+export async function renderApp({
+  isSignedIn = true,
+  user,
+  role = 'admin',
+  bands = [createBand({ role })],
+  songs = [],
+  routes,
+  platform = createFakePlatform(),
+}: RenderAppOptions = {}): Promise<{ platform: FakePlatform; http: MockHttp }> {
+  const http = mockHttp({
+    'GET /users/me': { body: createUser(user) },
+    'GET /bands': { body: { items: bands } },
+    'GET /songs': createPageHandler(songs),
+    ...routes,
+  });
+  if (isSignedIn) {
+    await platform.tokenStore.writeTokens(TOKENS);
+  }
+  render(<App platform={platform} />);
+  await flushPromises();
+  return { platform, http };
+}
