@@ -15,7 +15,7 @@ export interface ImportOptions {
   defaultNotation: Notation;
   /** The language of the section names and comments that import writes. */
   language: ChartLanguage;
-  /** The text continues an existing section, so the lines before its first label add none. */
+  /** The text continues a song: only a label starts a section, and any `{key}` is a key change. */
   isInsideSection?: boolean;
 }
 
@@ -42,7 +42,10 @@ function createSong(body: string, metadata: Metadata, tonality: Tonality): Impor
 /** Text with a section tag is in the stored format. Only the metadata above the tag is removed. */
 function importStoredFormat(lines: string[], options: ImportOptions): ImportedSong {
   const firstTagIndex = lines.findIndex(isSectionTag);
-  const { metadata, lines: preamble } = extractMetadata(lines.slice(0, firstTagIndex));
+  const { metadata, lines: preamble } = extractMetadata(
+    lines.slice(0, firstTagIndex),
+    options.isInsideSection,
+  );
   const text = preamble.concat(lines.slice(firstTagIndex)).join('\n');
   const body = preamble.length < firstTagIndex ? text.trimStart() : text;
   return createSong(body, metadata, detectTonality(body, options.defaultNotation, metadata));
@@ -52,6 +55,7 @@ function importForeignFormat(textLines: string[], options: ImportOptions): Impor
   const { defaultNotation, language, isInsideSection = false } = options;
   const { metadata, lines } = extractMetadata(
     convertHeader(textLines.flatMap(splitInlineDirectives)),
+    isInsideSection,
   );
   const sourceLines = inlineChordLines(lines.flatMap(line => readSourceLine(line, language)));
   const sections = nameSections(groupSections(sourceLines, isInsideSection), language);

@@ -36,7 +36,7 @@ const FIELD_PARSERS = new Map<string, FieldParser>([
   ['author', author => ({ author })],
   ['key', parseKeyField],
   ['tempo', parseTempoField],
-  ['time', value => (/^\d{1,2}\/\d{1,2}$/.test(value) ? { timeSignature: value } : null)],
+  ['time', value => (/^[1-9]\d?\/[1-9]\d?$/.test(value) ? { timeSignature: value } : null)],
   ['x_notation', value => (value === 'english' || value === 'german' ? { notation: value } : null)],
 ]);
 
@@ -52,7 +52,10 @@ export function isMetadataDirective(line: string): boolean {
 }
 
 /** Removes the directives that state a song field. A directive with an unreadable value stays. */
-export function extractMetadata(lines: string[]): { metadata: Metadata; lines: string[] } {
+export function extractMetadata(
+  lines: string[],
+  isInsideSection = false,
+): { metadata: Metadata; lines: string[] } {
   const firstChordIndex = lines.findIndex(
     line => !parseDirective(line) && (hasBracket(line) || isChordLine(line.replace(/^\S+:/, ''))),
   );
@@ -62,10 +65,10 @@ export function extractMetadata(lines: string[]): { metadata: Metadata; lines: s
 
   lines.forEach((line, index) => {
     const fields = parseMetadataLine(line);
-    const isAfterFirstChord = firstChordIndex !== -1 && index > firstChordIndex;
+    const isInsideSong = isInsideSection || (firstChordIndex !== -1 && index > firstChordIndex);
     if (!fields) remainingLines.push(line);
     else if (fields.author) authors.add(fields.author);
-    else if (!fields.keyText || !isAfterFirstChord) metadata = { ...fields, ...metadata };
+    else if (!fields.keyText || !isInsideSong) metadata = { ...fields, ...metadata };
     else remainingLines.push(formatDirective('key', fields.keyText));
   });
 

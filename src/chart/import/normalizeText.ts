@@ -17,6 +17,7 @@ function expandTabs(line: string): string {
 export function splitNormalizedLines(text: string): string[] {
   return text
     .replace(INVISIBLE_CHARACTER, '')
+    .replaceAll('\0', '')
     .normalize('NFC')
     .replace(UNICODE_SPACE, ' ')
     .split(LINE_BREAK)

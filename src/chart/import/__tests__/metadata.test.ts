@@ -33,6 +33,10 @@ it('keeps a key directive after the first chord as a key change', () => {
   });
 });
 
+it('keeps a leading key directive when pasted inside a section', () => {
+  expect(importBody('{key: A}\n[A]two', { isInsideSection: true })).toBe('{key: A}\n[A]two');
+});
+
 it.each(['{capo: 3}', 'Capo 3', 'Capo: 3rd fret'])('converts %s to a comment', line => {
   expect(importBody(`${line}\n[C]blue door`)).toBe(
     `{comment: Original: capo 3}\n\n${EXPECTED_BODY}`,

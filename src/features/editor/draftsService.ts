@@ -1,0 +1,36 @@
+import type { Song } from '../../api';
+import type { UserStorage } from '../../storage';
+import type { SongFormValues } from './songForm';
+
+export interface SongDraft {
+  /** The song as it was when editing began, or null for a new song. A save is based on it. */
+  baseSong: Song | null;
+  values: SongFormValues;
+}
+
+/** Unsaved edits. `draftId` is the song's id, or the band's id for that band's new song. */
+export interface DraftsService {
+  getDraft(draftId: string): SongDraft | undefined;
+  saveDraft(draftId: string, draft: SongDraft): void;
+  deleteDraft(draftId: string): void;
+}
+
+interface DraftsState {
+  drafts: Record<string, SongDraft>;
+}
+
+export async function createDraftsService(storage: UserStorage): Promise<DraftsService> {
+  const store = await storage.loadPersistedStore<DraftsState>('drafts', { drafts: {} });
+
+  function deleteDraft(draftId: string): void {
+    const { [draftId]: deletedDraft, ...drafts } = store.getState().drafts;
+    if (deletedDraft) store.setState({ drafts });
+  }
+
+  return {
+    getDraft: draftId => store.getState().drafts[draftId],
+    saveDraft: (draftId, draft) =>
+      store.setState(({ drafts }) => ({ drafts: { ...drafts, [draftId]: draft } })),
+    deleteDraft,
+  };
+}
