@@ -40,7 +40,7 @@ def main() -> None:
             create_dev_app(database_url),
             host=os.environ.get("HOST") or DEFAULT_HOST,
             port=int(os.environ.get("PORT") or DEFAULT_PORT),
-            access_log=not arguments.temporary_database,
+            log_level="warning" if arguments.temporary_database else "info",
             timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         )
 
