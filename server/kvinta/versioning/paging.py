@@ -27,16 +27,18 @@ def read_revision_page(
     `current_revision` was read before the rows. A write that commits in between is therefore
     sent twice at worst, and never skipped.
     """
-    rows = session.exec(
+    query = (
         select(model)
         .where(collection_filter, model.revision > since_revision)
         .order_by(col(model.revision))
         .limit(PAGE_ROW_COUNT + 1)
-    ).all()
+    )
+    # Plain rows take much less CPU time than ORM instances.
+    rows = session.connection().execute(query).all()
     has_more = len(rows) > PAGE_ROW_COUNT
     page_rows = rows[:PAGE_ROW_COUNT]
     return RevisionPage(
-        items=[schema.model_validate(row) for row in page_rows if not row.is_deleted],
+        items=[schema.model_validate(row._asdict()) for row in page_rows if not row.is_deleted],
         deleted_ids=[row.id for row in page_rows if row.is_deleted],
         revision=page_rows[-1].revision if has_more else current_revision,
         has_more=has_more,
