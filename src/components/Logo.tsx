@@ -18,7 +18,12 @@ export function Logo({ size }: { size: number }): ReactElement {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="-80 -80 160 160">
-        <Path d={STAR_PATH} stroke={colors.text} strokeWidth={1} strokeLinecap="round" />
+        <Path
+          d={STAR_PATH}
+          stroke={colors.text}
+          strokeWidth={Math.max(1, 100 / size)}
+          strokeLinecap="round"
+        />
         <Circle cy={-RADIUS} r={3.2} fill={colors.accent} />
       </Svg>
     </View>

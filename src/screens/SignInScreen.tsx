@@ -16,7 +16,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
   const { t, i18n } = useTranslation();
   const language = useLanguage();
   const hasExpired = useStore(useAuthService().store, state => state.hasExpired);
-  const logoSize = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_LOGO ? 160 : 64;
+  const logoSize = useWindowDimensions().height >= MIN_HEIGHT_FOR_LARGE_LOGO ? 160 : 56;
 
   return (
     <Screen>
@@ -46,7 +46,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.md },
   wordmark: { marginTop: spacing.md, fontSize: 46, lineHeight: 54 },
   tagline: { fontFamily: fonts.textItalic },
   footer: { flexGrow: 1, alignItems: 'center', justifyContent: 'flex-end', marginTop: spacing.md },

@@ -1,6 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
-import { type ReactElement, useDeferredValue, useEffect, useRef } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollViewProps } from 'react-native';
 
@@ -23,13 +23,8 @@ export function SongSearchResults({
   refreshControl,
 }: SongSearchResultsProps): ReactElement {
   const { t } = useTranslation();
-  const listRef = useRef<FlashListRef<Song>>(null);
   const deferredQuery = useDeferredValue(query.trim());
   const { results, isIndexing } = useSongSearch(songs, deferredQuery);
-
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [deferredQuery]);
 
   if (results.length === 0 && isIndexing) {
     return <Skeleton />;
@@ -45,7 +40,8 @@ export function SongSearchResults({
   }
   return (
     <FlashList
-      ref={listRef}
+      // A new list per query starts at the top and gets no late layout event of a removed row.
+      key={deferredQuery}
       data={results}
       keyExtractor={song => song.id}
       renderItem={({ item }) => renderSong(item, deferredQuery)}
