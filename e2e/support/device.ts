@@ -25,6 +25,10 @@ function initializeSessionValues(values: Partial<SessionValues>): void {
   }
 }
 
+export async function waitForDevice(page: Page): Promise<void> {
+  await page.waitForFunction(() => 'kvintaDevice' in window);
+}
+
 /** Opens the app in a new tab, which is a device with no files. */
 export async function openDevice(context: BrowserContext, options: DeviceOptions): Promise<Page> {
   const { account, apiUrl = account?.apiUrl, safeAreaInsets } = options;
@@ -35,18 +39,17 @@ export async function openDevice(context: BrowserContext, options: DeviceOptions
     await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
   }
   await page.goto(`${process.env.KVINTA_PREVIEW_URL}${APP_PATH}`);
-  await page.waitForFunction(() => 'kvintaDevice' in window);
+  await waitForDevice(page);
   return page;
 }
 
 /** While disconnected, the app's requests fail. The value survives a reload. */
-export function setConnected(page: Page, isConnected: boolean): Promise<void> {
-  return page.evaluate(value => window.kvintaDevice.networkStatus.setConnected(value), isConnected);
+export async function setConnected(page: Page, isConnected: boolean): Promise<void> {
+  await waitForDevice(page);
+  await page.evaluate(value => window.kvintaDevice.networkStatus.setConnected(value), isConnected);
 }
 
-export function setForeground(page: Page, isForeground: boolean): Promise<void> {
-  return page.evaluate(
-    value => window.kvintaDevice.appLifecycle.setForeground(value),
-    isForeground,
-  );
+export async function setForeground(page: Page, isForeground: boolean): Promise<void> {
+  await waitForDevice(page);
+  await page.evaluate(value => window.kvintaDevice.appLifecycle.setForeground(value), isForeground);
 }

@@ -21,9 +21,13 @@ async function fetchSeedSongs(): Promise<SongFields[]> {
   const admin = await signInSeedAccount('admin');
   const bands = await listBands(admin);
   const songs = (await Promise.all(bands.map(band => listSongs(admin, band)))).flat();
-  return songs.map(({ title, author, key, bpm, timeSignature, notation, body }) => {
-    return { title, author, key, bpm, timeSignature, notation, body };
-  });
+  // Some songs are in both bands.
+  const songsByTitle = new Map(songs.map(song => [song.title, song]));
+  return [...songsByTitle.values()].map(
+    ({ title, author, key, bpm, timeSignature, notation, body }) => {
+      return { title, author, key, bpm, timeSignature, notation, body };
+    },
+  );
 }
 
 /** Here `account` is the admin of `band`, which holds a copy of each seed song. */
