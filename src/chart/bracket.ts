@@ -10,6 +10,13 @@ const WORD = /[^\s|(),;]+/y;
 const PERFORMANCE_DIRECTION = /a (?:tempo|cap{1,2}el{1,2}a)/iy;
 const HYPHENATED_WORD = /[a-h]-[i-w][^\s|(),;]*/iy;
 
+// A whole songbook repeats a few hundred distinct brackets.
+const MAX_CACHED_BRACKETS = 2_000;
+const tokenCaches: Record<Notation, Map<string, readonly BracketToken[]>> = {
+  english: new Map(),
+  german: new Map(),
+};
+
 function matchAt(pattern: RegExp, text: string, index: number): string | undefined {
   pattern.lastIndex = index;
   return pattern.exec(text)?.[0];
@@ -29,8 +36,7 @@ function readToken(content: string, index: number, notation: Notation): BracketT
   return { type: 'word', text: matchAt(WORD, content, index) ?? content.charAt(index) };
 }
 
-/** Splits the text between `[` and `]`. The tokens' texts concatenate to `content`. */
-export function tokenizeBracket(content: string, notation: Notation): BracketToken[] {
+function readTokens(content: string, notation: Notation): BracketToken[] {
   const tokens: BracketToken[] = [];
   for (let index = 0; index < content.length;) {
     const token = readToken(content, index, notation);
@@ -43,4 +49,16 @@ export function tokenizeBracket(content: string, notation: Notation): BracketTok
   return tokens.map(token =>
     hasLowerCaseRoot(token.text) ? { type: 'word', text: token.text } : token,
   );
+}
+
+/** Splits the text between `[` and `]`. The tokens' texts concatenate to `content`. */
+export function tokenizeBracket(content: string, notation: Notation): readonly BracketToken[] {
+  const cache = tokenCaches[notation];
+  const cachedTokens = cache.get(content);
+  if (cachedTokens) return cachedTokens;
+
+  if (cache.size >= MAX_CACHED_BRACKETS) cache.clear();
+  const tokens = readTokens(content, notation);
+  cache.set(content, tokens);
+  return tokens;
 }

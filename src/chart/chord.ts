@@ -14,9 +14,9 @@ export interface ChordMatch {
   chord: Chord;
 }
 
-const MINOR = 'min|mi|m(?!aj|a\\d)';
+const MINOR = '[Mm]in|[Mm]i|m(?!aj|a\\d)';
 const QUALITY = '[Mm]aj|MAJ|[Mm]a(?=\\d)|M|[Ss]us|SUS|[Aa]dd|dim|aug|alt|omit|no(?=[35])|o(?=7)';
-const SUFFIX_PART = `${QUALITY}|[\\d#b♯♭+°ºøΔ∆]`;
+const SUFFIX_PART = `${QUALITY}|[\\d#b♯♭+°ºøΔ∆^]`;
 // Before a letter, `-` separates two chords: `C-G`.
 const MINUS = '-(?![A-Za-z>-])';
 const SLASH_INTERVAL = '/(?=[#b+-]?\\d|maj|add|sus)';
@@ -25,7 +25,7 @@ const GROUP = `\\((?:${SUFFIX_PART}|[-,/]){1,12}\\)`;
 const EXTENSION = `(?:${SUFFIX_PART}|${MINUS}|${SLASH_INTERVAL}|${GROUP}){0,12}`;
 
 /** Regular expression source for one separator between the chords of a bracket. */
-export const SEPARATOR_PATTERN = '[\\s|(),;:*/\\\\>~–—→…-]|\\.{2,3}';
+export const SEPARATOR_PATTERN = "[\\s|(),;:*/\\\\>~–—→…-]|\\.{2,3}|['’](?!\\w)";
 
 const CHORD = new RegExp(
   `(${NOTE_PATTERN})(${MINOR})?(${EXTENSION})(?:/(${NOTE_PATTERN}))?(?=$|${SEPARATOR_PATTERN})`,

@@ -68,7 +68,7 @@ function formatToken(token: BracketToken, formatChord: ChordFormatter): LabelPar
   return formatChord({ ...token.chord, extension });
 }
 
-function createLabel(tokens: BracketToken[], formatChord: ChordFormatter): LabelPart[] {
+function createLabel(tokens: readonly BracketToken[], formatChord: ChordFormatter): LabelPart[] {
   const label: LabelPart[] = [];
   for (const part of tokens.flatMap(token => formatToken(token, formatChord))) {
     const previousPart = label[label.length - 1];

@@ -34,9 +34,13 @@ export function isValidKey(text: string): boolean {
   return parseKey(text)?.name === text;
 }
 
+const PICKER_KEYS_BY_NAME = new Map(
+  [...MAJOR_KEYS, ...MINOR_KEYS].map(name => [name, parseKey(name)]),
+);
+
 /** Reads a stored key. An invalid `key` counts as C major, so that its song still opens. */
 export function resolveKey(key: string): Key {
-  return parseKey(key) ?? C_MAJOR;
+  return PICKER_KEYS_BY_NAME.get(key) ?? parseKey(key) ?? C_MAJOR;
 }
 
 /** The pitch class of the tonic: 0 is C. */

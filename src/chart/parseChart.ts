@@ -5,7 +5,7 @@ import { BRACKET, parseDirective, type Directive } from './syntax';
 
 /** A bracket and the lyrics up to the next one. `tokens` is empty before the first bracket. */
 export interface ChartSegment {
-  tokens: BracketToken[];
+  tokens: readonly BracketToken[];
   text: string;
 }
 

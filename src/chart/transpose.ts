@@ -26,6 +26,8 @@ export interface Transposition {
   notation: Notation;
 }
 
+const LEADING_ACCIDENTAL = /^[#b♯♭]/;
+
 /** The upward distance from `sourceKey` to `targetKey`: 0 to 11. */
 export function getSemitoneShift(sourceKey: string, targetKey: string): number {
   return normalizePitch(getKeyPitch(targetKey) - getKeyPitch(sourceKey));
@@ -53,17 +55,29 @@ export function transposeChord(chord: Chord, transposition: Transposition): stri
   const bass = chord.bass ? `/${transposeNote(chord.bass, transposition)}` : '';
   const suffix = chord.minorSuffix + chord.extension;
   // Without parentheses, `F#b9` a semitone up would read as a chord on G flat.
-  const isAmbiguous = root.length === 1 && /^[#b♯♭]/.test(suffix);
+  const isAmbiguous = root.length === 1 && LEADING_ACCIDENTAL.test(suffix);
   return root + (isAmbiguous ? `(${suffix})` : suffix) + bass;
 }
 
-function transposeLine(line: string, transposition: Transposition): string {
-  return line.replace(BRACKET, (_bracket, content: string) => {
-    const texts = tokenizeBracket(content, transposition.notation).map(token =>
-      token.type === 'chord' ? transposeChord(token.chord, transposition) : token.text,
-    );
-    return `[${texts.join('')}]`;
-  });
+function transposeBracket(content: string, transposition: Transposition): string {
+  let text = '';
+  for (const token of tokenizeBracket(content, transposition.notation)) {
+    text += token.type === 'chord' ? transposeChord(token.chord, transposition) : token.text;
+  }
+  return `[${text}]`;
+}
+
+/** The returned function transposes each distinct bracket once. */
+function createLineTransposer(options: TransposeOptions): (line: string) => string {
+  const transposition = createTransposition(options);
+  const results = new Map<string, string>();
+
+  function replaceBracket(_bracket: string, content: string): string {
+    const result = results.get(content) ?? transposeBracket(content, transposition);
+    results.set(content, result);
+    return result;
+  }
+  return line => line.replace(BRACKET, replaceBracket);
 }
 
 /** Rewrites the chords and `{key}` directives of `body`. Every other character stays. */
@@ -72,15 +86,16 @@ export function transposeBody(body: string, options: TransposeOptions): string {
   const targetKey = matchKeyMode(options.targetKey, sourceKey);
   if (targetKey === sourceKey) return body;
 
-  let transposition = createTransposition({ sourceKey, targetKey, notation });
+  const semitones = getSemitoneShift(sourceKey, targetKey);
+  let transposeLine = createLineTransposer({ sourceKey, targetKey, notation });
   const lines = body.split('\n').map(line => {
     const directive = parseDirective(line);
-    if (!directive) return transposeLine(line, transposition);
+    if (!directive) return transposeLine(line);
 
     const key = directive.name === 'key' ? parseKey(directive.value, notation) : null;
     if (!key) return line;
-    const movedKey = transposeKey(key.name, transposition.semitones);
-    transposition = createTransposition({ sourceKey: key.name, targetKey: movedKey, notation });
+    const movedKey = transposeKey(key.name, semitones);
+    transposeLine = createLineTransposer({ sourceKey: key.name, targetKey: movedKey, notation });
     return line.replace(/\{[^}]*\}/, `{key: ${formatKey(movedKey, notation)}}`);
   });
   return lines.join('\n');

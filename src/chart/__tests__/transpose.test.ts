@@ -11,7 +11,10 @@ describe.each([
     'reads a slash before a number as a suffix',
     { 'C6/9': 'D6/9', 'Dm7/4': 'Em7/4', 'Ami7/5-': 'Bmi7/5-', 'C7/b9': 'D7/b9' },
   ],
-  ['keeps the spelling of the quality', { Dmi7: 'Emi7', Fma7: 'Gma7', Amadd9: 'Bmadd9' }],
+  [
+    'keeps the spelling of the quality',
+    { Dmi7: 'Emi7', Fma7: 'Gma7', Amadd9: 'Bmadd9', EMi: 'F#Mi', 'F^7add2': 'G^7add2' },
+  ],
   ['reads a lower-case root as minor', { d: 'Em', fis7: 'G#m7', dmi: 'Emi' }],
   ['reads a lower-case bass as a bass', { 'D/fis': 'E/G#', '/g': '/A' }],
   [
@@ -29,6 +32,7 @@ describe.each([
       '| C /// | G |': '| D /// | A |',
       'Dm*': 'Em*',
       'C-G': 'D-A',
+      "A'": "B'",
       'G...': 'A...',
     },
   ],
@@ -53,6 +57,7 @@ describe('transposeBody', () => {
     'A cappella',
     'A-men',
     'Go',
+    "C'mon",
     'basa a bicie',
   ])('keeps the word %s', word => {
     expect(transposeBody(`[${word}]`, C_TO_D)).toBe(`[${word}]`);

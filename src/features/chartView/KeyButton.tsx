@@ -40,6 +40,7 @@ export function KeyButton({
           numberOfLines={1}
           adjustsFontSizeToFit
           maxFontSizeMultiplier={1.3}
+          style={label.length > 2 && styles.longLabel}
         >
           {label}
         </AppText>
@@ -66,6 +67,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   blackKey: { borderWidth: 0, backgroundColor: colors.surface },
   selectedKey: { borderColor: colors.text, backgroundColor: colors.text },
+  longLabel: { fontSize: 14 },
   dot: {
     position: 'absolute',
     bottom: DOT_SIZE,

@@ -3,6 +3,7 @@ import { Text, View } from 'react-native';
 
 import type { ChartStyles } from './chartStyles';
 import { ChordLabel } from './ChordLabel';
+import { SyllableConnector } from './SyllableConnector';
 import type { Fragment } from './wrapUnits';
 
 interface LyricFragmentProps {
@@ -23,12 +24,7 @@ export function LyricFragment({ fragment, styles }: LyricFragmentProps): ReactEl
     <View style={styles.fragment}>
       <ChordLabel parts={fragment.label} styles={styles} />
       {fragment.endsMidWord ? (
-        <View style={styles.syllable}>
-          {lyric}
-          <View style={styles.connector}>
-            <View testID="syllableConnector" style={styles.hairline} />
-          </View>
-        </View>
+        <SyllableConnector styles={styles}>{lyric}</SyllableConnector>
       ) : (
         lyric
       )}

@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { limits } from '../../api';
 import { AppText, SettingsRow, Slider } from '../../components';
 import { layoutStyles, spacing } from '../../theme';
 import { useAccountService, useUser } from '../auth';
-
-const MIN_TEXT_SIZE_PT = 12;
-const MAX_TEXT_SIZE_PT = 40;
 
 export function TextSizeRow(): ReactElement {
   const { t } = useTranslation();
@@ -20,8 +18,8 @@ export function TextSizeRow(): ReactElement {
           <Slider
             label={t('chartView.textSize')}
             value={textSize}
-            minimumValue={MIN_TEXT_SIZE_PT}
-            maximumValue={MAX_TEXT_SIZE_PT}
+            minimumValue={limits.minTextSize}
+            maximumValue={limits.maxTextSize}
             onChange={value => account.updateSettings({ textSize: value })}
           />
         </View>

@@ -11,7 +11,7 @@ type ViewStyleName =
   | 'fragment'
   | 'label'
   | 'syllable'
-  | 'connector'
+  | 'hairlineMask'
   | 'hairline';
 type TextStyleName = 'lyric' | 'chord' | 'superscript' | 'labelWord' | 'comment';
 
@@ -23,6 +23,8 @@ const SUPERSCRIPT_SIZE_RATIO = 0.72;
 // The fonts' own line heights. With less, iOS and Android clip diacritics such as Ů and Ô.
 const LYRIC_LINE_HEIGHT_RATIO = 1.52;
 const CHORD_LINE_HEIGHT_RATIO = 1.3;
+const HAIRLINE_GAP = 3;
+const HAIRLINE_POSITION = { position: 'absolute', top: '56%', left: HAIRLINE_GAP } as const;
 
 function createFontStyle(fontFamily: string, fontSize: number, color: string): TextStyle {
   const ratio = fontFamily === fonts.chord ? CHORD_LINE_HEIGHT_RATIO : LYRIC_LINE_HEIGHT_RATIO;
@@ -53,16 +55,19 @@ export function createChartStyles(textSize: number, colors: Colors): ChartStyles
       alignSelf: 'flex-start',
       marginRight: Math.round(chordSize * 0.45),
     },
-    syllable: { flexDirection: 'row' },
-    // Has a width only where the label is wider than the syllable.
-    connector: { flexGrow: 1 },
+    syllable: { alignSelf: 'flex-start', maxWidth: '100%' },
     hairline: {
-      position: 'absolute',
-      top: '56%',
-      left: '12%',
-      right: '12%',
+      ...HAIRLINE_POSITION,
+      right: HAIRLINE_GAP,
       height: sizes.borderWidth,
       backgroundColor: colors.borderStrong,
+    },
+    hairlineMask: {
+      ...HAIRLINE_POSITION,
+      right: -HAIRLINE_GAP,
+      marginTop: -sizes.borderWidth,
+      height: sizes.borderWidth * 3,
+      backgroundColor: colors.background,
     },
     lyric: createFontStyle(fonts.text, textSize, colors.text),
     chord: createFontStyle(fonts.chord, chordSize, colors.accent),

@@ -9,7 +9,7 @@ export interface Fragment extends DisplaySegment {
 export type WrapUnit = Fragment[];
 
 const NON_BREAKING_SPACE = '\u00a0';
-const LYRIC_CHARACTERS_PER_LABEL_CHARACTER = 1.5;
+const LYRIC_CHARACTERS_PER_LABEL_CHARACTER = 2;
 // About one row at the largest text size on the narrowest phone.
 const MAX_OVERHANG_CHARACTERS = 14;
 const LETTER = /[\p{L}\p{M}]/u;
