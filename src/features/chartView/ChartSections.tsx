@@ -1,41 +1,66 @@
-import { memo, type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { type Chart, createDisplayChart, type DisplayOptions } from '../../chart';
+import {
+  type Chart,
+  createDisplayChart,
+  type DisplayChart,
+  type DisplayOptions,
+} from '../../chart';
 import { useColors } from '../../theme';
-import { ChartLineView } from './ChartLineView';
-import { createChartStyles } from './chartStyles';
-import { MeasuredRow } from './MeasuredRow';
-import { SectionHeading } from './SectionHeading';
+import { ChartSectionView } from './ChartSectionView';
+import { createChartStyles, getLineHeightEm } from './chartStyles';
 import type { SetRowHeight } from './useScrollAnchor';
 
-interface ChartSectionsProps extends DisplayOptions {
+interface ChartSectionsProps {
   chart: Chart;
+  options: DisplayOptions;
   textSize: number;
+  topLineIndex: number;
   setRowHeight: SetRowHeight;
 }
 
-export const ChartSections = memo(function ChartSections({
+/** The last line that can be visible, assuming that no line wraps. */
+function getBottomLineIndex(chart: DisplayChart, topLineIndex: number, heightEm: number): number {
+  let remainingEm = heightEm;
+  for (const line of chart.sections.flatMap(section => section.lines)) {
+    if (line.lineIndex < topLineIndex || line.type !== 'lyrics') continue;
+    const hasChords = line.segments.some(segment => segment.label.length > 0);
+    remainingEm -= getLineHeightEm(hasChords);
+    if (remainingEm <= 0) return line.lineIndex;
+  }
+  return Infinity;
+}
+
+/** Updates the visible sections first, so a key tap is painted as fast in a long song. */
+export function ChartSections({
   chart,
+  options,
   textSize,
+  topLineIndex,
   setRowHeight,
-  ...options
 }: ChartSectionsProps): ReactElement[] {
   const colors = useColors();
+  const windowHeight = useWindowDimensions().height;
   const styles = useMemo(() => createChartStyles(textSize, colors), [textSize, colors]);
+  const displayChart = useMemo(() => createDisplayChart(chart, options), [chart, options]);
+  const deferredStyles = useDeferredValue(styles);
+  const deferredSections = useDeferredValue(displayChart).sections;
+  const hasNewBody = useDeferredValue(chart) !== chart;
 
-  return createDisplayChart(chart, options).sections.map(section => (
-    <View key={section.id}>
-      {section.name !== '' && (
-        <MeasuredRow key={section.lineStart} rowId={section.lineStart} setRowHeight={setRowHeight}>
-          <SectionHeading name={section.name} />
-        </MeasuredRow>
-      )}
-      {section.lines.map(line => (
-        <MeasuredRow key={line.lineIndex} rowId={line.lineIndex} setRowHeight={setRowHeight}>
-          <ChartLineView line={line} notation={options.notation} styles={styles} />
-        </MeasuredRow>
-      ))}
-    </View>
-  ));
-});
+  const bottomLineIndex = getBottomLineIndex(displayChart, topLineIndex, windowHeight / textSize);
+
+  return displayChart.sections.map((section, index) => {
+    const isVisible = section.lineEnd > topLineIndex && section.lineStart <= bottomLineIndex;
+    const deferredSection = isVisible || hasNewBody ? undefined : deferredSections[index];
+    return (
+      <ChartSectionView
+        key={section.id}
+        section={deferredSection ?? section}
+        styles={deferredSection ? deferredStyles : styles}
+        notation={options.notation}
+        setRowHeight={setRowHeight}
+      />
+    );
+  });
+}

@@ -27,7 +27,8 @@ export function ChartView({ song, options, header }: ChartViewProps): ReactEleme
   const windowWidth = useWindowDimensions().width;
   const chart = useMemo(() => parseChart(song.body, song.notation), [song.body, song.notation]);
   const layoutKey = JSON.stringify([options, textSize, windowWidth]);
-  const { scrollViewRef, setRowHeight, handleScroll, handleDragStart } = useScrollAnchor(layoutKey);
+  const { scrollViewRef, topRowId, setRowHeight, handleScroll, handleDragStart } =
+    useScrollAnchor(layoutKey);
 
   useEffect(() => wakeLock.acquire(), [wakeLock]);
 
@@ -44,7 +45,13 @@ export function ChartView({ song, options, header }: ChartViewProps): ReactEleme
       <MeasuredRow rowId={HEADER_ROW_ID} setRowHeight={setRowHeight}>
         {header}
       </MeasuredRow>
-      <ChartSections chart={chart} textSize={textSize} setRowHeight={setRowHeight} {...options} />
+      <ChartSections
+        chart={chart}
+        textSize={textSize}
+        setRowHeight={setRowHeight}
+        options={options}
+        topLineIndex={topRowId}
+      />
     </ScrollView>
   );
 }

@@ -10,7 +10,7 @@ interface SyllableConnectorProps extends PropsWithChildren {
 /**
  * Draws a hairline from the syllable in `children` to the end of a wider chord. The hairline spans
  * the column and is masked behind the syllable, because in React Native's Yoga a `flexGrow` child
- * would widen the column to the whole row.
+ * can widen a content-sized parent to the whole row.
  */
 export function SyllableConnector({ styles, children }: SyllableConnectorProps): ReactElement {
   return (

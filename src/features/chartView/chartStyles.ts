@@ -26,6 +26,11 @@ const CHORD_LINE_HEIGHT_RATIO = 1.3;
 const HAIRLINE_GAP = 3;
 const HAIRLINE_POSITION = { position: 'absolute', top: '56%', left: HAIRLINE_GAP } as const;
 
+/** The height of an unwrapped line as a multiple of the text size. */
+export function getLineHeightEm(hasChords: boolean): number {
+  return LYRIC_LINE_HEIGHT_RATIO + (hasChords ? CHORD_SIZE_RATIO * CHORD_LINE_HEIGHT_RATIO : 0);
+}
+
 function createFontStyle(fontFamily: string, fontSize: number, color: string): TextStyle {
   const ratio = fontFamily === fonts.chord ? CHORD_LINE_HEIGHT_RATIO : LYRIC_LINE_HEIGHT_RATIO;
   return {

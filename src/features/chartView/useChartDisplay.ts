@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import type { Song } from '../../api';
 import { type DisplayMode, type DisplayOptions, matchKeyMode, type Spelling } from '../../chart';
 import { usePlatform } from '../../platform';
@@ -26,6 +28,10 @@ export function useChartDisplay(song: Song, keySelection: KeySelection): ChartDi
   const mode = useChartPreferences(state => state.mode);
   const notation = useUser(user => user.notation);
   const displayKey = matchKeyMode(keySelection.displayKey, song.key);
+  const options = useMemo(
+    () => ({ writtenKey: song.key, displayKey, capo, spelling, notation, mode }),
+    [song.key, displayKey, capo, spelling, notation, mode],
+  );
 
   function selectKey(key: string): void {
     if (key === displayKey) return;
@@ -34,7 +40,7 @@ export function useChartDisplay(song: Song, keySelection: KeySelection): ChartDi
   }
 
   return {
-    options: { writtenKey: song.key, displayKey, capo, spelling, notation, mode },
+    options,
     selectKey,
     setMode: preferences.setMode,
     setCapo: fret => preferences.setSongPreferences(song.id, { capo: fret }),

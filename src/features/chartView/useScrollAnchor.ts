@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useLayoutEffect, useRef, type RefObject } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState, type RefObject } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent, ScrollView } from 'react-native';
 
 import { findScrollAnchor, getAnchorOffset, type ScrollAnchor } from './scrollAnchor';
@@ -7,6 +7,7 @@ export type SetRowHeight = (rowId: number, height: number) => void;
 
 interface ScrollAnchorHandlers {
   scrollViewRef: RefObject<ScrollView | null>;
+  topRowId: number;
   setRowHeight: SetRowHeight;
   handleScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
   handleDragStart: () => void;
@@ -20,6 +21,7 @@ export function useScrollAnchor(layoutKey: string): ScrollAnchorHandlers {
   const scrollViewRef = useRef<ScrollView>(null);
   const rowHeights = useRef(new Map<number, number>());
   const anchor = useRef<ScrollAnchor | null>(null);
+  const [topRowId, setTopRowId] = useState(0);
   const reflowEndMs = useRef(0);
   const frameId = useRef<number | null>(null);
 
@@ -53,11 +55,12 @@ export function useScrollAnchor(layoutKey: string): ScrollAnchorHandlers {
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     if (Date.now() < reflowEndMs.current) return;
     anchor.current = findScrollAnchor(rowHeights.current, nativeEvent.contentOffset.y);
+    setTopRowId(anchor.current?.rowId ?? 0);
   }
 
   function handleDragStart(): void {
     reflowEndMs.current = 0;
   }
 
-  return { scrollViewRef, setRowHeight, handleScroll, handleDragStart };
+  return { scrollViewRef, topRowId, setRowHeight, handleScroll, handleDragStart };
 }
