@@ -38,7 +38,13 @@ export function InsertBar({ chordKey, onInsertChord, onAddSection }: InsertBarPr
               label={t('editor.insertChord', { chord: name })}
               onPress={() => onInsertChord(chord)}
             >
-              <AppText variant="chord" color="accent" numberOfLines={1} adjustsFontSizeToFit>
+              <AppText
+                variant="chord"
+                color="accent"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                style={styles.chord}
+              >
                 {name}
               </AppText>
             </InsertButton>
@@ -60,6 +66,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopWidth: sizes.borderWidth,
     borderTopColor: colors.text,
   },
+  chord: { fontSize: 15 },
   // On a narrow phone the row extends into the margins to keep its touch targets.
   buttons: {
     flexDirection: 'row',

@@ -12,7 +12,7 @@ import {
 } from '../../chart';
 import { AppTextInput, ErrorText } from '../../components';
 import { useLanguage } from '../../i18n';
-import { fonts, layoutStyles, sizes, spacing } from '../../theme';
+import { fonts, sizes, spacing } from '../../theme';
 import { InsertBar } from './InsertBar';
 import { SectionSheet } from './SectionSheet';
 import { type SongForm, updateFormValues } from './songForm';
@@ -45,9 +45,11 @@ export function TextTab({ form, conversion, onFocusChange }: TextTabProps): Reac
 
   return (
     <>
-      <View style={layoutStyles.screenPadding}>
-        <ErrorText message={fieldState.error?.message} />
-      </View>
+      {fieldState.error && (
+        <View style={styles.error}>
+          <ErrorText message={fieldState.error.message} />
+        </View>
+      )}
       <AppTextInput
         {...inputProps}
         multiline
@@ -80,6 +82,7 @@ export function TextTab({ form, conversion, onFocusChange }: TextTabProps): Reac
 }
 
 const styles = StyleSheet.create({
+  error: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.md },
   input: {
     paddingHorizontal: sizes.screenMargin,
     paddingTop: spacing.md,

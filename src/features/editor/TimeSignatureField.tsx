@@ -6,19 +6,7 @@ import { View } from 'react-native';
 import { AppText, SegmentedControl } from '../../components';
 import type { SongForm } from './songForm';
 
-const TIME_SIGNATURES = [
-  '2/2',
-  '2/4',
-  '3/4',
-  '4/4',
-  '5/4',
-  '6/4',
-  '3/8',
-  '6/8',
-  '7/8',
-  '9/8',
-  '12/8',
-];
+const TIME_SIGNATURES = '4/4 3/4 6/8 2/4 2/2 12/8 6/4 5/4 3/8 7/8 9/8'.split(' ');
 
 export function TimeSignatureField({ form }: { form: SongForm }): ReactElement {
   const { t } = useTranslation();

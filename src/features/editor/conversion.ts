@@ -46,7 +46,8 @@ function applyChartTonality(
     nextValues.notation = song.notation;
     nextValues.notationSource = song.notation === implied.notation ? 'chords' : 'chart';
   }
-  return nextValues;
+  // The user's notation can give the chords another key than import found.
+  return suggestTonality(nextValues, options);
 }
 
 /** Applies `paste` to the body in the stored format. Text over the size limit stays as pasted. */

@@ -55,9 +55,13 @@ export function hasContentChanges(values: SongFormValues, baseValues: SongFormVa
   return CONTENT_FIELDS.some(name => values[name] !== baseValues[name]);
 }
 
+export function getFieldNames(values: Partial<SongFormValues>): (keyof SongFormValues)[] {
+  return Object.keys(values) as (keyof SongFormValues)[];
+}
+
 /** Sets and validates the fields of `changes` that differ from the form's values. */
 export function updateFormValues(form: SongForm, changes: Partial<SongFormValues>): void {
-  for (const name of Object.keys(changes) as (keyof SongFormValues)[]) {
+  for (const name of getFieldNames(changes)) {
     const value = changes[name];
     if (value === undefined || value === form.getValues(name)) continue;
     form.setValue(name, value, { shouldValidate: true });

@@ -4,7 +4,7 @@ import type { Notation } from '../../chart';
 import { useLanguage } from '../../i18n';
 import { useUser } from '../auth';
 import { convertForSave, convertPaste, suggestTonality } from './conversion';
-import { type SongForm, type SongFormValues, updateFormValues } from './songForm';
+import { getFieldNames, type SongForm, type SongFormValues, updateFormValues } from './songForm';
 import type { TextEdit } from './textEdits';
 
 export interface Conversion {
@@ -19,25 +19,29 @@ export interface Conversion {
   undoConversion(): void;
 }
 
-function getOverwrittenValues(
-  before: SongFormValues,
-  after: SongFormValues,
+interface UndoEntry {
+  before: SongFormValues;
+  after: SongFormValues;
+}
+
+/** A field that the user has edited since the conversion keeps its value. */
+function getUndoValues(
+  { before, after }: UndoEntry,
+  values: SongFormValues,
 ): Partial<SongFormValues> {
-  const afterByName = new Map(Object.entries(after));
-  return Object.fromEntries(
-    Object.entries(before).filter(([name, value]) => value !== afterByName.get(name)),
-  );
+  const uneditedNames = getFieldNames(values).filter(name => values[name] === after[name]);
+  return Object.fromEntries(uneditedNames.map(name => [name, before[name]]));
 }
 
 /** Applies import to `form` and remembers what the latest conversion overwrote. */
 export function useConversion(form: SongForm): Conversion {
   const options = { language: useLanguage(), defaultNotation: useUser(user => user.notation) };
-  const [undoValues, setUndoValues] = useState<Partial<SongFormValues> | null>(null);
+  const [undoEntry, setUndoEntry] = useState<UndoEntry | null>(null);
 
   function applyConversion(before: SongFormValues, after: SongFormValues): void {
     updateFormValues(form, after);
     const isConverted = before.body.trim() !== after.body.trim();
-    setUndoValues(isConverted ? getOverwrittenValues(before, after) : null);
+    setUndoEntry(isConverted ? { before, after } : null);
   }
 
   function refreshSuggestions(): void {
@@ -45,7 +49,7 @@ export function useConversion(form: SongForm): Conversion {
   }
 
   return {
-    canUndo: undoValues !== null,
+    canUndo: undoEntry !== null,
     applyPaste(paste, pastedBody) {
       const { values, cursorIndex } = convertPaste(form.getValues(), paste, options);
       applyConversion({ ...form.getValues(), body: pastedBody }, values);
@@ -57,7 +61,7 @@ export function useConversion(form: SongForm): Conversion {
     },
     setBody(body) {
       updateFormValues(form, { body });
-      setUndoValues(null);
+      setUndoEntry(null);
     },
     setNotation(notation) {
       updateFormValues(form, { notation, notationSource: 'user' });
@@ -65,8 +69,8 @@ export function useConversion(form: SongForm): Conversion {
     },
     refreshSuggestions,
     undoConversion() {
-      updateFormValues(form, undoValues ?? {});
-      setUndoValues(null);
+      if (undoEntry) updateFormValues(form, getUndoValues(undoEntry, form.getValues()));
+      setUndoEntry(null);
     },
   };
 }
