@@ -8,20 +8,27 @@ import type { Fragment } from './wrapUnits';
 
 interface LyricFragmentProps {
   fragment: Fragment;
+  isOutdented?: boolean;
   styles: ChartStyles;
 }
 
 /** A label and its syllable share one column, which aligns their left edges without measuring. */
-export function LyricFragment({ fragment, styles }: LyricFragmentProps): ReactElement {
+export function LyricFragment({
+  fragment,
+  isOutdented = false,
+  styles,
+}: LyricFragmentProps): ReactElement {
+  const hasLabel = fragment.label.length > 0;
+  const rootStyle = [styles.fragment, isOutdented && styles.firstUnit];
   const lyric = (
-    <Text testID="lyric" style={styles.lyric}>
+    <Text testID="lyric" style={[styles.lyric, !hasLabel && rootStyle]}>
       {fragment.text}
     </Text>
   );
-  if (fragment.label.length === 0) return lyric;
+  if (!hasLabel) return lyric;
 
   return (
-    <View style={styles.fragment}>
+    <View style={rootStyle}>
       <ChordLabel parts={fragment.label} styles={styles} />
       {fragment.endsMidWord ? (
         <SyllableConnector styles={styles}>{lyric}</SyllableConnector>

@@ -25,6 +25,11 @@ export const LyricWord = memo(function LyricWord({
   isFirst,
   styles,
 }: LyricWordProps): ReactElement {
+  const [firstFragment] = unit;
+  // Most words are one fragment, and a wrapper for each would nearly double the node count.
+  if (firstFragment && unit.length === 1) {
+    return <LyricFragment fragment={firstFragment} isOutdented={isFirst} styles={styles} />;
+  }
   return (
     <View style={[styles.word, isFirst && styles.firstUnit]}>
       {unit.map((fragment, index) => (
