@@ -13,6 +13,7 @@ import uvicorn
 from sqlalchemy.exc import ArgumentError
 
 from dev.server.app import create_dev_app
+from dev.server.mail import MemoryMailer, PrintingMailer
 from dev.server.provisioning import (
     create_database_if_missing,
     create_temporary_database,
@@ -36,8 +37,9 @@ def main() -> None:
         migrate_database(database_url)
         if not arguments.no_seed:
             seed_database(database_url)
+        mailer = MemoryMailer() if arguments.temporary_database else PrintingMailer()
         uvicorn.run(
-            create_dev_app(database_url),
+            create_dev_app(database_url, mailer),
             host=os.environ.get("HOST") or DEFAULT_HOST,
             port=int(os.environ.get("PORT") or DEFAULT_PORT),
             log_level="warning" if arguments.temporary_database else "info",

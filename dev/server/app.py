@@ -1,6 +1,7 @@
 from starlette.middleware.cors import CORSMiddleware
 from starlette.types import ASGIApp
 
+from dev.server.mail import MemoryMailer, create_mail_router
 from kvinta.main import create_app
 from kvinta.settings import Settings
 
@@ -10,18 +11,21 @@ LOCALHOST_ORIGIN_PATTERN = r"https?://(localhost|127\.0\.0\.1|\[::1\])(:\d+)?"
 PREFLIGHT_MAX_AGE_SECONDS = 86_400
 
 
-def create_dev_app(database_url: str) -> ASGIApp:
+def create_dev_app(database_url: str, mailer: MemoryMailer) -> ASGIApp:
     settings = Settings(
         database_url=database_url,
         secret_key=DEV_SECRET_KEY,
         password_hash_rounds=DEV_PASSWORD_HASH_ROUNDS,
     )
+    app = create_app(settings, mailer)
+    app.include_router(create_mail_router(mailer))
     # Unlike add_middleware, wrapping also puts CORS headers on a 500. Without them the browser
     # preview would report a server error as a network failure.
     return CORSMiddleware(
-        create_app(settings),
+        app,
         allow_origin_regex=LOCALHOST_ORIGIN_PATTERN,
         allow_methods=["*"],
         allow_headers=["*"],
+        expose_headers=["Retry-After"],
         max_age=PREFLIGHT_MAX_AGE_SECONDS,
     )

@@ -9,9 +9,23 @@ from kvinta.bands.router import router as bands_router
 from kvinta.body_limit import BodyLimitMiddleware
 from kvinta.error_handlers import register_error_handlers
 from kvinta.health.router import router as health_router
+from kvinta.invites.router import router as invites_router
+from kvinta.members.router import router as members_router
+from kvinta.password_reset.router import router as password_reset_router
 from kvinta.schemas import ErrorResponse
 from kvinta.songs.router import router as songs_router
 from kvinta.users.router import router as users_router
+
+ROUTERS = (
+    health_router,
+    auth_router,
+    password_reset_router,
+    users_router,
+    bands_router,
+    members_router,
+    invites_router,
+    songs_router,
+)
 
 
 def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
@@ -22,7 +36,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         generate_unique_id_function=_get_operation_id,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
-    for router in (health_router, auth_router, users_router, bands_router, songs_router):
+    for router in ROUTERS:
         app.include_router(router)
     register_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)

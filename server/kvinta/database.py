@@ -1,10 +1,10 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
-from typing import Annotated
+from typing import Annotated, TypeVar, TypeVarTuple
 
 from anyio import Semaphore
 from fastapi import Depends, Request
-from fastapi.concurrency import contextmanager_in_threadpool
+from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
 from psycopg.errors import UniqueViolation
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import IntegrityError
@@ -15,6 +15,9 @@ from kvinta.errors import ApiError
 
 CONNECTION_POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
+
+ArgumentsT = TypeVarTuple("ArgumentsT")
+ResultT = TypeVar("ResultT")
 
 
 def build_driver_url(database_url: str) -> URL:
@@ -34,10 +37,10 @@ def insert_unique_row(session: Session, row: SQLModel, duplicate_error: ApiError
 
 
 class Database:
-    def __init__(self, database_url: str) -> None:
+    def __init__(self, database_url: str, pool_size: int = CONNECTION_POOL_SIZE) -> None:
         self.engine = create_engine(
             build_driver_url(database_url),
-            pool_size=CONNECTION_POOL_SIZE,
+            pool_size=pool_size,
             pool_pre_ping=True,
             hide_parameters=True,
             connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
@@ -45,7 +48,7 @@ class Database:
         self._session_factory = sessionmaker(self.engine, class_=Session, expire_on_commit=False)
         # Requests queue here instead of in the connection pool. There they would block every
         # worker thread, and the requests that hold a connection need a thread to finish.
-        self._semaphore = Semaphore(CONNECTION_POOL_SIZE)
+        self._semaphore = Semaphore(pool_size)
 
     @asynccontextmanager
     async def begin_transaction(self) -> AsyncIterator[Session]:
@@ -53,6 +56,13 @@ class Database:
         transaction = contextmanager_in_threadpool(self._session_factory.begin())
         async with self._semaphore, transaction as session:
             yield session
+
+    async def run_transaction(
+        self, operation: Callable[[Session, *ArgumentsT], ResultT], *arguments: *ArgumentsT
+    ) -> ResultT:
+        """Call `operation(session, *arguments)` in a worker thread and a new transaction."""
+        async with self.begin_transaction() as session:
+            return await run_in_threadpool(lambda: operation(session, *arguments))
 
 
 async def get_database(request: Request) -> Database:

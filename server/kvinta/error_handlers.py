@@ -10,6 +10,7 @@ from kvinta.errors import (
     InternalError,
     NotFoundError,
     PayloadTooLargeError,
+    RateLimitedError,
     ValidationFailedError,
 )
 from kvinta.schemas import ErrorResponse
@@ -28,6 +29,8 @@ async def _handle_exception(request: Request, exception: Exception) -> JSONRespo
     response = JSONResponse(body.model_dump(mode="json"), status_code=error.status_code)
     if error.status_code == status.HTTP_401_UNAUTHORIZED:
         response.headers["WWW-Authenticate"] = "Bearer"
+    if isinstance(error, RateLimitedError):
+        response.headers["Retry-After"] = str(error.retry_after_seconds)
     return response
 
 

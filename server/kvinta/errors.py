@@ -11,6 +11,14 @@ class ErrorCode(StrEnum):
     NOT_FOUND = auto()
     ID_TAKEN = auto()
     SONG_LIMIT_REACHED = auto()
+    PASSWORD_RESET_REQUIRED = auto()
+    INVALID_RESET_CODE = auto()
+    LAST_ADMIN = auto()
+    INVITE_UNKNOWN = auto()
+    INVITE_EXPIRED = auto()
+    INVITE_USED = auto()
+    ALREADY_MEMBER = auto()
+    RATE_LIMITED = auto()
     PAYLOAD_TOO_LARGE = auto()
     INTERNAL_ERROR = auto()
 
@@ -60,6 +68,50 @@ class IdTakenError(ApiError):
 class SongLimitReachedError(ApiError):
     code = ErrorCode.SONG_LIMIT_REACHED
     status_code = 422
+
+
+class PasswordResetRequiredError(ApiError):
+    code = ErrorCode.PASSWORD_RESET_REQUIRED
+    status_code = 403
+
+
+class InvalidResetCodeError(ApiError):
+    code = ErrorCode.INVALID_RESET_CODE
+    status_code = 400
+
+
+class LastAdminError(ApiError):
+    code = ErrorCode.LAST_ADMIN
+    status_code = 409
+
+
+class InviteUnknownError(ApiError):
+    code = ErrorCode.INVITE_UNKNOWN
+    status_code = 404
+
+
+class InviteExpiredError(ApiError):
+    code = ErrorCode.INVITE_EXPIRED
+    status_code = 410
+
+
+class InviteUsedError(ApiError):
+    code = ErrorCode.INVITE_USED
+    status_code = 410
+
+
+class AlreadyMemberError(ApiError):
+    code = ErrorCode.ALREADY_MEMBER
+    status_code = 409
+
+
+class RateLimitedError(ApiError):
+    code = ErrorCode.RATE_LIMITED
+    status_code = 429
+
+    def __init__(self, message: str, *, retry_after_seconds: int) -> None:
+        super().__init__(message)
+        self.retry_after_seconds = retry_after_seconds
 
 
 class PayloadTooLargeError(ApiError):

@@ -4,10 +4,24 @@ from sqlmodel import SQLModel
 
 from kvinta.auth.models import LoginRow
 from kvinta.bands.models import BandRow, MembershipRow
+from kvinta.invites.models import InviteRow
+from kvinta.password_reset.models import ResetCodeRow
+from kvinta.rate_limits.models import AttemptRow
 from kvinta.songs.models import SongRow
 from kvinta.users.models import UserRow
 from kvinta.versioning.models import WriteLogRow
 
-__all__ = ["BandRow", "LoginRow", "MembershipRow", "SongRow", "UserRow", "WriteLogRow", "metadata"]
+__all__ = [
+    "AttemptRow",
+    "BandRow",
+    "InviteRow",
+    "LoginRow",
+    "MembershipRow",
+    "ResetCodeRow",
+    "SongRow",
+    "UserRow",
+    "WriteLogRow",
+    "metadata",
+]
 
 metadata = SQLModel.metadata

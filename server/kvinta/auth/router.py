@@ -4,6 +4,8 @@ from kvinta.auth import service
 from kvinta.auth.dependencies import PasswordHasherDependency, TokenCodecDependency
 from kvinta.auth.schemas import LoginRequest, RefreshTokenRequest, SignupRequest, Tokens
 from kvinta.database import DatabaseDependency, SessionDependency
+from kvinta.rate_limits import limits
+from kvinta.rate_limits.dependencies import ClientIp, RateLimiterDependency
 
 router = APIRouter(prefix="/auth", tags=["auth"])
 
@@ -23,9 +25,18 @@ async def log_in(
     database: DatabaseDependency,
     hasher: PasswordHasherDependency,
     codec: TokenCodecDependency,
+    limiter: RateLimiterDependency,
+    client_ip: ClientIp,
     body: LoginRequest,
 ) -> Tokens:
-    return codec.encode_tokens(await service.log_in(database, hasher, body))
+    keys = {
+        limits.LOGIN_PER_EMAIL_AND_IP: f"{body.email} {client_ip}",
+        limits.LOGIN_PER_EMAIL: body.email,
+        limits.LOGIN_PER_IP: client_ip,
+    }
+    async with limiter.limit_failures(keys):
+        user = await service.verify_credentials(database, hasher, body)
+    return codec.encode_tokens(await database.run_transaction(service.log_in, user))
 
 
 @router.post("/refresh")

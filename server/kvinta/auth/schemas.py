@@ -11,11 +11,12 @@ MAX_TOKEN_LENGTH = 1_000
 
 # EmailStr removes surrounding spaces, but converts only the domain to lower case.
 Email = Annotated[EmailStr, AfterValidator(str.lower)]
+NewPassword = Annotated[str, Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)]
 
 
 class SignupRequest(ApiSchema):
     email: Email
-    password: str = Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)
+    password: NewPassword
     display_name: Name
     language: Language
 

@@ -11,7 +11,8 @@ from kvinta.auth.passwords import PasswordHasher
 from kvinta.auth.schemas import LoginRequest, SignupRequest
 from kvinta.clock import get_current_time
 from kvinta.database import Database
-from kvinta.errors import InvalidCredentialsError, NotAuthenticatedError
+from kvinta.errors import InvalidCredentialsError, NotAuthenticatedError, PasswordResetRequiredError
+from kvinta.users.locks import lock_user_by_email
 from kvinta.users.models import UserRow
 from kvinta.users.service import create_user, find_user_by_email
 
@@ -29,19 +30,27 @@ async def sign_up(database: Database, hasher: PasswordHasher, request: SignupReq
             display_name=request.display_name,
             language=request.language,
         )
-        return await run_in_threadpool(_create_login, session, user.id)
+        return await run_in_threadpool(create_login, session, user.id)
 
 
-async def log_in(database: Database, hasher: PasswordHasher, request: LoginRequest) -> LoginRow:
-    async with database.begin_transaction() as session:
-        user = await run_in_threadpool(find_user_by_email, session, request.email)
+async def verify_credentials(
+    database: Database, hasher: PasswordHasher, request: LoginRequest
+) -> UserRow:
+    user = await database.run_transaction(find_user_by_email, request.email)
+    if user is not None and user.password_hash is None:
+        raise PasswordResetRequiredError("account has no password: call /auth/reset-request")
 
     is_valid = await hasher.verify_password(request.password, user.password_hash if user else None)
     if user is None or not is_valid:
         raise InvalidCredentialsError("email or password is incorrect")
+    return user
 
-    async with database.begin_transaction() as session:
-        return await run_in_threadpool(_create_login, session, user.id)
+
+def log_in(session: Session, verified_user: UserRow) -> LoginRow:
+    user = lock_user_by_email(session, verified_user.email)
+    if user is None or user.password_hash != verified_user.password_hash:
+        raise InvalidCredentialsError("account was deleted or its password was reset during login")
+    return create_login(session, user.id)
 
 
 def extend_login(session: Session, login_id: UUID) -> LoginRow:
@@ -57,6 +66,10 @@ def revoke_login(session: Session, login_id: UUID) -> None:
     session.exec(delete(LoginRow).where(col(LoginRow.id) == login_id))
 
 
+def revoke_user_logins(session: Session, user_id: UUID) -> None:
+    session.exec(delete(LoginRow).where(col(LoginRow.user_id) == user_id))
+
+
 def get_login_user(session: Session, login_id: UUID) -> UserRow:
     user = session.exec(select(UserRow).join(LoginRow).where(LoginRow.id == login_id)).first()
     if user is None:
@@ -64,7 +77,7 @@ def get_login_user(session: Session, login_id: UUID) -> UserRow:
     return user
 
 
-def _create_login(session: Session, user_id: UUID) -> LoginRow:
+def create_login(session: Session, user_id: UUID) -> LoginRow:
     now = get_current_time()
     is_expired = col(LoginRow.expires_at) <= now
     session.exec(delete(LoginRow).where(col(LoginRow.user_id) == user_id, is_expired))

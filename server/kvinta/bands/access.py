@@ -6,9 +6,11 @@ from sqlmodel import Session, select
 
 from kvinta.bands.models import BandRow, MembershipRow, Role
 from kvinta.errors import ForbiddenError
+from kvinta.users.locks import prevent_user_deletion
 
 ALL_ROLES = frozenset(Role)
 EDITOR_ROLES = frozenset({Role.ADMIN, Role.LEADER})
+ADMIN_ROLES = frozenset({Role.ADMIN})
 
 
 def require_band_role(
@@ -29,9 +31,16 @@ def require_band_role(
     return band
 
 
-def lock_band_for_editing(session: Session, user_id: UUID, band_id: UUID) -> BandRow:
-    """Require an editor role, and serialize the band's writes until the transaction ends."""
-    band = require_band_role(session, user_id, band_id, EDITOR_ROLES)
+def lock_band_with_role(
+    session: Session, user_id: UUID, band_id: UUID, allowed_roles: frozenset[Role]
+) -> BandRow:
+    """Start a write. The role is read under the lock, because the previous write can change it."""
+    prevent_user_deletion(session, user_id)
+    lock_band(session, band_id)
+    return require_band_role(session, user_id, band_id, allowed_roles)
+
+
+def lock_band(session: Session, band_id: UUID) -> None:
+    """Serialize writes to the band's content, members and invites until the transaction ends."""
     # FOR NO KEY UPDATE does not block the foreign key checks of other transactions.
-    session.refresh(band, with_for_update={"key_share": True})
-    return band
+    session.get(BandRow, band_id, with_for_update={"key_share": True}, populate_existing=True)

@@ -24,3 +24,7 @@ class BandList(ApiSchema):
 class BandCreate(ApiSchema):
     id: UUID = Field(default_factory=uuid4)
     name: Name
+
+
+class BandUpdate(ApiSchema):
+    name: Name

@@ -3,9 +3,11 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, func, select
 
+from kvinta.bands.access import ADMIN_ROLES, lock_band_with_role
 from kvinta.bands.models import BandRow, MembershipRow, Role
 from kvinta.bands.schemas import Band, BandCreate
 from kvinta.errors import IdTakenError
+from kvinta.users.locks import prevent_user_deletion
 
 
 def list_bands(session: Session, user_id: UUID) -> list[Band]:
@@ -28,8 +30,14 @@ def list_bands(session: Session, user_id: UUID) -> list[Band]:
     ]
 
 
+def get_band(session: Session, user_id: UUID, band_id: UUID) -> Band:
+    """The caller must hold the lock on the band, and the user must be its member."""
+    return next(band for band in list_bands(session, user_id) if band.id == band_id)
+
+
 def create_band(session: Session, user_id: UUID, request: BandCreate) -> Band:
     """Create a band with the user as its admin. A repeated request returns the stored band."""
+    prevent_user_deletion(session, user_id)
     row = BandRow(id=request.id, name=request.name, created_by=user_id)
     statement = insert(BandRow).values(row.model_dump()).on_conflict_do_nothing()
     inserted_id = session.scalar(statement.returning(col(BandRow.id)))
@@ -40,3 +48,13 @@ def create_band(session: Session, user_id: UUID, request: BandCreate) -> Band:
         if band.id == request.id and band.created_by == user_id:
             return band
     raise IdTakenError(f"id={request.id} belongs to another band")
+
+
+def rename_band(session: Session, user_id: UUID, band_id: UUID, name: str) -> Band:
+    band = lock_band_with_role(session, user_id, band_id, ADMIN_ROLES)
+    band.name = name
+    return get_band(session, user_id, band_id)
+
+
+def delete_band(session: Session, user_id: UUID, band_id: UUID) -> None:
+    session.delete(lock_band_with_role(session, user_id, band_id, ADMIN_ROLES))

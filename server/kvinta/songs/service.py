@@ -2,7 +2,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, func, not_, select
 
-from kvinta.bands.access import ALL_ROLES, lock_band_for_editing, require_band_role
+from kvinta.bands.access import ALL_ROLES, EDITOR_ROLES, lock_band_with_role, require_band_role
 from kvinta.bands.models import BandRow
 from kvinta.errors import IdTakenError, NotFoundError, SongLimitReachedError
 from kvinta.notation import Notation
@@ -48,7 +48,7 @@ def get_song(session: Session, user_id: UUID, song_id: UUID) -> Song:
 
 
 def create_song(session: Session, user_id: UUID, request: SongCreate) -> Song:
-    band = lock_band_for_editing(session, user_id, request.band_id)
+    band = lock_band_with_role(session, user_id, request.band_id, EDITOR_ROLES)
     stored_row = session.get(SongRow, request.id)
     if stored_row is not None:
         if stored_row.band_id != band.id:
@@ -58,24 +58,28 @@ def create_song(session: Session, user_id: UUID, request: SongCreate) -> Song:
 
     _check_song_limit(session, band)
     row = SongRow(id=request.id, band_id=band.id, **request.model_dump(include=CONTENT_FIELDS))
-    return VersionedWriter(session, user_id, band, Song).insert_row(row, request)
+    return _create_writer(session, user_id, band).insert_row(row, request)
 
 
 def update_song(
     session: Session, user_id: UUID, song_id: UUID, request: SongUpdate
 ) -> WriteResult[Song]:
     row = _get_song_row(session, song_id)
-    band = lock_band_for_editing(session, user_id, row.band_id)
+    band = lock_band_with_role(session, user_id, row.band_id, EDITOR_ROLES)
     content = request.model_dump(include=CONTENT_FIELDS)
-    return VersionedWriter(session, user_id, band, Song).update_row(row, request, content)
+    return _create_writer(session, user_id, band).update_row(row, request, content)
 
 
 def delete_song(
     session: Session, user_id: UUID, song_id: UUID, request: ChangeRequest
 ) -> WriteResult[Song]:
     row = _get_song_row(session, song_id)
-    band = lock_band_for_editing(session, user_id, row.band_id)
-    return VersionedWriter(session, user_id, band, Song).delete_row(row, request, EMPTY_CONTENT)
+    band = lock_band_with_role(session, user_id, row.band_id, EDITOR_ROLES)
+    return _create_writer(session, user_id, band).delete_row(row, request, EMPTY_CONTENT)
+
+
+def _create_writer(session: Session, user_id: UUID, band: BandRow) -> VersionedWriter[Song]:
+    return VersionedWriter(session, user_id, band, Song, band_id=band.id)
 
 
 def _get_song_row(session: Session, song_id: UUID) -> SongRow:

@@ -28,7 +28,7 @@ class UserRow(SQLModel, table=True):
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     email: str = Field(unique=True)
-    password_hash: str
+    password_hash: str | None  # None for a migrated user, until their first password reset.
     display_name: str
     language: Language = Field(sa_column=create_enum_column(Language))
     theme: Theme = Field(default=Theme.SYSTEM, sa_column=create_enum_column(Theme))

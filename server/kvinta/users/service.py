@@ -1,8 +1,12 @@
+from uuid import UUID
+
 from sqlmodel import Session, select
 
 from kvinta.database import insert_unique_row
 from kvinta.errors import EmailTakenError
+from kvinta.members.service import reject_last_admin_of_any_band
 from kvinta.notation import Notation
+from kvinta.users.locks import prevent_user_deletion
 from kvinta.users.models import Language, UserRow
 from kvinta.users.schemas import UserUpdate
 
@@ -25,5 +29,15 @@ def find_user_by_email(session: Session, email: str) -> UserRow | None:
     return session.exec(select(UserRow).where(UserRow.email == email)).one_or_none()
 
 
-def update_user(user: UserRow, changes: UserUpdate) -> None:
+def update_user(session: Session, user: UserRow, changes: UserUpdate) -> None:
+    prevent_user_deletion(session, user.id)
     user.sqlmodel_update(changes.model_dump(exclude_none=True))
+
+
+def delete_user(session: Session, user_id: UUID) -> None:
+    """Foreign keys delete the user's own rows and clear the references in band content."""
+    # The lock keeps the user from creating or joining a band after the check.
+    user = session.get(UserRow, user_id, with_for_update=True)
+    if user is not None:
+        reject_last_admin_of_any_band(session, user_id)
+        session.delete(user)

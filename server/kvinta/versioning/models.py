@@ -38,5 +38,6 @@ class WriteLogRow(SQLModel, table=True):
     entity_id: UUID = Field(primary_key=True)
     version_id: UUID = Field(primary_key=True)
     user_id: UUID = Field(primary_key=True, foreign_key="users.id", ondelete="CASCADE")
+    band_id: UUID | None = Field(foreign_key="bands.id", ondelete="CASCADE", index=True)
     conflict: dict[str, Any] | None = Field(sa_type=JSONB)
     created_at: datetime = Field(default_factory=get_current_time)

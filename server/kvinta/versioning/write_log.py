@@ -11,11 +11,12 @@ WRITE_LOG_RETENTION = timedelta(days=30)
 
 
 class WriteLog:
-    """The processed writes of one user."""
+    """The processed writes of one user. Entries are deleted with the user, and with the band."""
 
-    def __init__(self, session: Session, user_id: UUID) -> None:
+    def __init__(self, session: Session, user_id: UUID, band_id: UUID | None) -> None:
         self._session = session
         self._user_id = user_id
+        self._band_id = band_id
 
     def find_entry(self, entity_id: UUID, version_id: UUID) -> WriteLogRow | None:
         return self._session.get(WriteLogRow, (entity_id, version_id, self._user_id))
@@ -29,6 +30,7 @@ class WriteLog:
                 entity_id=entity_id,
                 version_id=version_id,
                 user_id=self._user_id,
+                band_id=self._band_id,
                 conflict=conflict.model_dump(mode="json", serialize_as_any=True)
                 if conflict
                 else None,

@@ -20,17 +20,23 @@ class VersionedWriter(Generic[ItemT]):
     """Applies one user's writes to one collection.
 
     The caller must hold a row lock on `counter`. Revisions then commit in order, so a client
-    that pages by revision misses no change.
+    that pages by revision misses no change. `band_id` is None for a collection of no band.
     """
 
     def __init__(
-        self, session: Session, user_id: UUID, counter: RevisionCounter, schema: type[ItemT]
+        self,
+        session: Session,
+        user_id: UUID,
+        counter: RevisionCounter,
+        schema: type[ItemT],
+        *,
+        band_id: UUID | None,
     ) -> None:
         self._session = session
         self._user_id = user_id
         self._counter = counter
         self._schema = schema
-        self._log = WriteLog(session, user_id)
+        self._log = WriteLog(session, user_id, band_id)
 
     def insert_row(self, row: VersionedRow, request: WriteRequest) -> ItemT:
         self._stamp_version(row, request)
