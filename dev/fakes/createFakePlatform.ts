@@ -3,6 +3,7 @@ import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycl
 import { createFakeFileSystem, type FakeFileSystem } from './fakeFileSystem';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
 import { createFakeNetworkStatus, type FakeNetworkStatus } from './fakeNetworkStatus';
+import { createFakeShareSheet, type FakeShareSheet } from './fakeShareSheet';
 import { createFakeTokenStore, type FakeTokenStore } from './fakeTokenStore';
 import { createFakeWakeLock, type FakeWakeLock } from './fakeWakeLock';
 
@@ -11,6 +12,7 @@ export interface FakePlatform extends Platform {
   fileSystem: FakeFileSystem;
   haptics: FakeHaptics;
   networkStatus: FakeNetworkStatus;
+  shareSheet: FakeShareSheet;
   tokenStore: FakeTokenStore;
   wakeLock: FakeWakeLock;
 }
@@ -23,6 +25,7 @@ export function createFakePlatform(overrides: Partial<FakePlatform> = {}): FakeP
     fileSystem: createFakeFileSystem(),
     haptics: createFakeHaptics(),
     networkStatus: createFakeNetworkStatus(),
+    shareSheet: createFakeShareSheet(),
     tokenStore: createFakeTokenStore(),
     wakeLock: createFakeWakeLock(),
     ...overrides,

@@ -1,6 +1,7 @@
 import { createStore, del, entries, set } from 'idb-keyval';
 import { v4 as createUuid } from 'uuid';
 
+import { showToast } from '../../src/components';
 import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
 import {
   createFakeFileSystem,
@@ -8,6 +9,7 @@ import {
   type FileSystemEntry,
 } from '../fakes/fakeFileSystem';
 import { createFakeNetworkStatus, type FakeNetworkStatus } from '../fakes/fakeNetworkStatus';
+import { createFakeShareSheet } from '../fakes/fakeShareSheet';
 import { createFakeTokenStore } from '../fakes/fakeTokenStore';
 import { failRequestsWhileOffline } from './failRequestsWhileOffline';
 import { readSessionValue, writeSessionValue } from './sessionValues';
@@ -40,6 +42,11 @@ function createPersistentNetworkStatus(): FakeNetworkStatus {
   return networkStatus;
 }
 
+async function copyToClipboard(text: string): Promise<void> {
+  await navigator.clipboard.writeText(text);
+  showToast('Copied. A phone opens its share sheet here.');
+}
+
 /** Returns fakes whose state belongs to this browser tab and survives a reload. */
 export async function createBrowserPlatform(): Promise<FakePlatform> {
   const platform = createFakePlatform({
@@ -47,6 +54,7 @@ export async function createBrowserPlatform(): Promise<FakePlatform> {
     locale: navigator.language,
     fileSystem: await createPersistentFileSystem(),
     networkStatus: createPersistentNetworkStatus(),
+    shareSheet: createFakeShareSheet(copyToClipboard),
     tokenStore: createFakeTokenStore({
       initialTokens: readSessionValue('tokens'),
       onChange: tokens => writeSessionValue('tokens', tokens),

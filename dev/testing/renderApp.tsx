@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import type { Band, Role, Song, User } from '../../src/api';
 import { App } from '../../src/app/App';
@@ -32,6 +32,11 @@ function createPageHandler(items: { bandId: string | null }[]): MockHandler {
 /** Lets the pending promises, and the renders that they cause, finish. */
 export async function flushPromises(): Promise<void> {
   await act(() => new Promise(resolve => setTimeout(resolve, 0)));
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await flushPromises();
 }
 
 /** Renders the whole app after its first sync. Writes are unreachable unless `routes` has them. */

@@ -1,4 +1,4 @@
-import { createAccount, createBand } from '../support';
+import { createAccount, createBand, createMember } from '../support';
 import { captureScreen, expect, test } from '../support/screenshots';
 
 test('band picker without bands', async ({ language, openApp, t }) => {
@@ -19,4 +19,32 @@ test('band picker as a screen and as a sheet', async ({ account, openApp, t }) =
   await page.getByText('Evening Team').click();
   await page.getByLabel(t('bands.switchBand', { name: 'Evening Team' })).click();
   await captureScreen(page, 'bands-sheet');
+
+  await page.getByRole('button', { name: t('bands.joinWithCode') }).click();
+  await page.getByLabel(t('bands.inviteCode')).fill('7KQM 42XD');
+  await page.getByRole('button', { name: t('bands.join'), exact: true }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'bands-join');
+});
+
+test('band admin', async ({ account, band, openApp, t }) => {
+  await createMember(account, band, 'leader');
+  await createMember(account, band, 'member', { displayName: 'Tereza Nováková-Šťastná' });
+  const page = await openApp({ account });
+  await page.getByRole('tab', { name: t('settings.title') }).click();
+  await page.getByLabel(`${t('settings.band')}, ${band.name}`).click();
+
+  await page.getByRole('button', { name: t('bandAdmin.invites.new') }).click();
+  await captureScreen(page, 'band-admin-invite');
+
+  await page.getByRole('button', { name: t('bandAdmin.invites.create') }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await captureScreen(page, 'band-admin');
+
+  await page.getByRole('button', { name: 'Ján Polák' }).click();
+  await captureScreen(page, 'band-admin-member');
+
+  await page.getByRole('button', { name: t('common.close') }).click();
+  await page.getByRole('button', { name: t('bandAdmin.delete.action') }).click();
+  await captureScreen(page, 'band-admin-delete');
 });

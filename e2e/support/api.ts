@@ -112,3 +112,25 @@ export async function listSongs(account: Account, band: Band): Promise<Song[]> {
   );
   return items;
 }
+
+/** Creates an account that has joined `band` with `role`. */
+export async function createMember(
+  admin: Account,
+  band: Band,
+  role: Band['role'],
+  options: AccountOptions = {},
+): Promise<Account> {
+  const member = await createAccount({
+    apiUrl: admin.apiUrl,
+    displayName: 'Ján Polák',
+    ...options,
+  });
+  const { code } = await requestJson<Schemas['Invite']>(
+    admin,
+    'POST',
+    `/bands/${band.id}/invites`,
+    { role },
+  );
+  await requestJson(member, 'POST', '/bands/join', { code });
+  return member;
+}

@@ -1,11 +1,13 @@
 import { type ReactElement, useContext } from 'react';
 
 import { ActiveBandContext } from '../features/bands';
+import { AccountScreen } from '../screens/AccountScreen';
+import { BandAdminScreen } from '../screens/BandAdminScreen';
 import { BandPickerScreen } from '../screens/BandPickerScreen';
 import { SongEditorScreen } from '../screens/SongEditorScreen';
 import { SongScreen } from '../screens/SongScreen';
-import { SongsScreen } from '../screens/SongsScreen';
 import { SCREEN_OPTIONS, Stack } from './stack';
+import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 const EDITOR_OPTIONS = { animation: 'slide_from_bottom' } as const;
@@ -18,9 +20,11 @@ export function SignedInNavigator(): ReactElement {
   return (
     <ThemedNavigationContainer>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen name="Home" component={SongsScreen} />
+        <Stack.Screen name="Tabs" component={TabNavigator} />
         {/* A change of band closes every screen of this group. */}
         <Stack.Group navigationKey={activeBand.id}>
+          <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="BandAdmin" component={BandAdminScreen} />
           <Stack.Screen name="Song" component={SongScreen} />
           <Stack.Screen name="SongEditor" component={SongEditorScreen} options={EDITOR_OPTIONS} />
         </Stack.Group>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { ResetPasswordScreen } from '../screens/ResetPasswordScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { SignUpScreen } from '../screens/SignUpScreen';
 import { SCREEN_OPTIONS, Stack } from './stack';
@@ -11,6 +12,7 @@ export function SignedOutNavigator(): ReactElement {
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="SignUp" component={SignUpScreen} />
+        <Stack.Screen name="ResetPassword" component={ResetPasswordScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { AccountContext } from '../features/auth';
+import { MembersContext } from '../features/bandAdmin';
 import { ActiveBandContext, BandsContext, getActiveBand } from '../features/bands';
 import { ChartPreferencesContext } from '../features/chartView';
 import { DraftsContext } from '../features/editor';
@@ -28,6 +29,7 @@ export function UserServicesProvider({
     bindContext(BandsContext, services.bands),
     bindContext(ChartPreferencesContext, services.chartPreferences),
     bindContext(DraftsContext, services.drafts),
+    bindContext(MembersContext, services.members),
     bindContext(SongsContext, services.songs),
     bindContext(SyncContext, services.sync),
   ];

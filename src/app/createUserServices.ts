@@ -4,6 +4,7 @@ import {
   type AuthSession,
   createProfileService,
 } from '../features/auth';
+import { createMembersService, type MembersService } from '../features/bandAdmin';
 import { type BandsService, createBandsService } from '../features/bands';
 import { type ChartPreferencesService, createChartPreferencesService } from '../features/chartView';
 import { createDraftsService, type DraftsService } from '../features/editor';
@@ -21,6 +22,7 @@ export interface UserServices {
   bands: BandsService;
   chartPreferences: ChartPreferencesService;
   drafts: DraftsService;
+  members: MembersService;
   songs: SongsService;
   sync: SyncService;
   stop(): Promise<void>;
@@ -72,11 +74,17 @@ export async function createUserServices({
     await auth.signOut();
   }
 
+  async function deleteAccount(): Promise<void> {
+    await api.request({ method: 'DELETE', url: '/users/me' });
+    await signOut();
+  }
+
   return {
-    account: { ...profile, signOut },
+    account: { ...profile, signOut, deleteAccount },
     bands,
     chartPreferences,
     drafts,
+    members: createMembersService(api, bands, userId),
     songs,
     sync: { queue, scheduler },
     stop: stopServices,

@@ -9,6 +9,8 @@ type OverlayQueue = StoreApi<{ ids: string[] }>;
 // iOS dismisses a modal asynchronously and ignores a presentation that starts before it ends.
 const NATIVE_DISMISSAL_MS = 50;
 
+export const OVERLAY_DISMISSAL_MS = durationsMs.short + NATIVE_DISMISSAL_MS;
+
 export function createOverlayQueue(): OverlayQueue {
   return createStore(() => ({ ids: [] as string[] }));
 }
@@ -38,7 +40,7 @@ export function useOverlayPresence(isOpen: boolean): boolean {
     }
     const timers = [
       setTimeout(() => setHasExited(true), durationsMs.short),
-      setTimeout(() => removeOverlay(queue, id), durationsMs.short + NATIVE_DISMISSAL_MS),
+      setTimeout(() => removeOverlay(queue, id), OVERLAY_DISMISSAL_MS),
     ];
     return () => timers.forEach(timer => clearTimeout(timer));
   }, [id, isOpen, queue]);

@@ -20,3 +20,8 @@ export type HapticEffect = 'selection' | 'impact' | 'alert';
 export interface Haptics {
   trigger(effect: HapticEffect): void;
 }
+
+export interface ShareSheet {
+  /** Also resolves if the user closes the sheet without sharing. */
+  shareText(text: string): Promise<void>;
+}

@@ -1,4 +1,4 @@
-import type { AppLifecycle, Haptics, NetworkStatus, WakeLock } from './device';
+import type { AppLifecycle, Haptics, NetworkStatus, ShareSheet, WakeLock } from './device';
 import type { FileSystem } from './fileSystem';
 import type { TokenStore } from './tokenStore';
 
@@ -12,6 +12,7 @@ export interface Platform {
   fileSystem: FileSystem;
   haptics: Haptics;
   networkStatus: NetworkStatus;
+  shareSheet: ShareSheet;
   tokenStore: TokenStore;
   wakeLock: WakeLock;
 }

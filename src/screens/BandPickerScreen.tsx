@@ -5,17 +5,34 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, EmptyState, Screen, ScreenTitle, TextButton } from '../components';
 import { useAccountService } from '../features/auth';
-import { BandList, CreateBandSheet, useBands, useBandsService } from '../features/bands';
+import {
+  BandList,
+  CreateBandSheet,
+  JoinBandSheet,
+  useBands,
+  useBandsService,
+} from '../features/bands';
+import { DeleteAccountButton } from '../features/settings';
 import { SyncPlaceholder } from '../features/syncStatus';
-import { layoutStyles, spacing } from '../theme';
+import { sizes, spacing } from '../theme';
 
 export function BandPickerScreen(): ReactElement {
   const { t } = useTranslation();
   const bands = useBands();
   const { selectBand } = useBandsService();
   const { signOut } = useAccountService();
-  const [isCreating, setIsCreating] = useState(false);
-  const actions = <Button label={t('bands.createBand')} onPress={() => setIsCreating(true)} />;
+  const [openSheet, setOpenSheet] = useState<'create' | 'join' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const actions = (
+    <>
+      <Button label={t('bands.createBand')} onPress={() => setOpenSheet('create')} />
+      <Button
+        variant="outlined"
+        label={t('bands.joinWithCode')}
+        onPress={() => setOpenSheet('join')}
+      />
+    </>
+  );
 
   return (
     <Screen>
@@ -33,17 +50,23 @@ export function BandPickerScreen(): ReactElement {
               <ScrollView>
                 <BandList onSelect={selectBand} />
               </ScrollView>
-              <View style={layoutStyles.screenPadding}>{actions}</View>
+              <View style={styles.actions}>{actions}</View>
             </>
           )}
         </View>
       )}
-      <TextButton variant="link" label={t('auth.signOut')} onPress={signOut} />
-      <CreateBandSheet isOpen={isCreating} onClose={() => setIsCreating(false)} />
+      <View style={styles.accountActions}>
+        <TextButton variant="link" label={t('auth.signOut')} onPress={signOut} />
+        {bands?.length === 0 && <DeleteAccountButton />}
+      </View>
+      <CreateBandSheet isOpen={openSheet === 'create'} onClose={closeSheet} />
+      <JoinBandSheet isOpen={openSheet === 'join'} onClose={closeSheet} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   picker: { flex: 1, paddingTop: spacing.xxxl },
+  actions: { gap: spacing.md, paddingHorizontal: sizes.screenMargin },
+  accountActions: { flexDirection: 'row', justifyContent: 'space-evenly' },
 });

@@ -31,7 +31,10 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
             {t('auth.tagline')}
           </AppText>
         </View>
-        <SignInForm onCreateAccount={email => navigation.navigate('SignUp', { email })} />
+        <SignInForm
+          onCreateAccount={email => navigation.navigate('SignUp', { email })}
+          onResetPassword={account => navigation.navigate('ResetPassword', account)}
+        />
         <View style={styles.footer}>
           <SegmentedControl
             label={t('auth.language')}

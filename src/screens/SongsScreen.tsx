@@ -4,10 +4,11 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, Screen, ScreenTitle, SearchField } from '../components';
-import { BandSwitcher, useActiveBand, useCanEdit } from '../features/bands';
+import { IconButton, SearchField } from '../components';
+import { useActiveBand, useCanEdit } from '../features/bands';
 import { BandSongList } from '../features/songs';
 import { sizes, spacing } from '../theme';
+import { TabScreenLayout } from './TabScreenLayout';
 
 export function SongsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -18,18 +19,19 @@ export function SongsScreen(): ReactElement {
   const openEditor = (): void => navigation.navigate('SongEditor', {});
 
   return (
-    <Screen>
-      <BandSwitcher />
-      <ScreenTitle title={t('songs.title')}>
-        {canEdit && (
+    <TabScreenLayout
+      title={t('songs.title')}
+      action={
+        canEdit && (
           <IconButton
             variant="filled"
             icon={Plus}
             label={t('songs.newSong')}
             onPress={openEditor}
           />
-        )}
-      </ScreenTitle>
+        )
+      }
+    >
       <View style={styles.search}>
         <SearchField
           value={query}
@@ -44,7 +46,7 @@ export function SongsScreen(): ReactElement {
         onOpenSong={songId => navigation.navigate('Song', { songId })}
         onCreateSong={openEditor}
       />
-    </Screen>
+    </TabScreenLayout>
   );
 }
 

@@ -1,9 +1,17 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+export type TabParamList = {
+  Songs: undefined;
+  Settings: undefined;
+};
+
 export type RootStackParamList = {
   SignIn: undefined;
   SignUp: { email: string };
-  Home: undefined;
+  ResetPassword: { email: string; isMigratedAccount: boolean };
+  Tabs: undefined;
+  Account: undefined;
+  BandAdmin: undefined;
   Song: { songId: string };
   /** Creates a song in the active band if `songId` is absent. */
   SongEditor: { songId?: string };

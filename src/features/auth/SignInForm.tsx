@@ -2,10 +2,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 
-import { Button, ErrorText, useAsyncAction } from '../../components';
+import { hasErrorCode, type Schemas } from '../../api';
+import { Button, ErrorText, TextButton, useAsyncAction } from '../../components';
+import { spacing } from '../../theme';
 import { useAuthService } from './contexts';
 import { EmailField } from './EmailField';
 import { formStyles } from './formStyles';
@@ -14,11 +16,22 @@ import { createEmailSchema } from './schemas';
 
 interface SignInFormProps {
   onCreateAccount: (email: string) => void;
+  onResetPassword: (account: { email: string; isMigratedAccount: boolean }) => void;
 }
 
-export function SignInForm({ onCreateAccount }: SignInFormProps): ReactElement {
+export function SignInForm({ onCreateAccount, onResetPassword }: SignInFormProps): ReactElement {
   const { t } = useTranslation();
-  const signIn = useAsyncAction(useAuthService().signIn);
+  const auth = useAuthService();
+  const signIn = useAsyncAction(async (credentials: Schemas['LoginRequest']) => {
+    try {
+      await auth.signIn(credentials);
+    } catch (error) {
+      if (!hasErrorCode(error, 'password_reset_required')) {
+        throw error;
+      }
+      onResetPassword({ email: credentials.email, isMigratedAccount: true });
+    }
+  });
   const schema = z.object({
     email: createEmailSchema(t),
     password: z.string().min(1, t('auth.passwordRequired')),
@@ -38,6 +51,12 @@ export function SignInForm({ onCreateAccount }: SignInFormProps): ReactElement {
         label={t('auth.password')}
         onSubmitEditing={() => submitForm()}
       />
+      <TextButton
+        variant="link"
+        label={t('auth.forgotPassword')}
+        onPress={() => onResetPassword({ email: getValues('email'), isMigratedAccount: false })}
+        style={styles.resetLink}
+      />
       <View style={formStyles.actions}>
         <ErrorText message={signIn.errorMessage} />
         <Button label={t('auth.signIn')} isLoading={signIn.isPending} onPress={submitForm} />
@@ -50,3 +69,7 @@ export function SignInForm({ onCreateAccount }: SignInFormProps): ReactElement {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  resetLink: { alignSelf: 'flex-end', marginVertical: -spacing.lg },
+});

@@ -28,6 +28,9 @@ export interface AuthService {
   restoreSession(): Promise<void>;
   signIn(credentials: Schemas['LoginRequest']): Promise<void>;
   signUp(account: Schemas['SignupRequest']): Promise<void>;
+  requestPasswordReset(email: string): Promise<void>;
+  /** Sets the password and signs in. */
+  confirmPasswordReset(confirmation: Schemas['ResetConfirmation']): Promise<void>;
   signOut(): Promise<void>;
 }
 
@@ -129,6 +132,9 @@ export function createAuthService({
     restoreSession,
     signIn: credentials => startSession('/auth/login', credentials),
     signUp,
+    requestPasswordReset: email =>
+      sendRequest({ method: 'POST', url: '/auth/reset-request', data: { email } }),
+    confirmPasswordReset: confirmation => startSession('/auth/reset-confirm', confirmation),
     signOut,
   };
 }

@@ -9,6 +9,7 @@ import type { ProfileService } from './profileService';
 export interface AccountService extends ProfileService {
   /** Ends the session and erases the user's files from this device. */
   signOut(): Promise<void>;
+  deleteAccount(): Promise<void>;
 }
 
 export const AuthContext = createContext<AuthService | null>(null);

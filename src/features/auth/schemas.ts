@@ -3,6 +3,8 @@ import { z } from 'zod';
 
 import { limits } from '../../api';
 
+const RESET_CODE_LENGTH = 8;
+
 export function createEmailSchema(t: TFunction): z.ZodType<string, string> {
   return z
     .string()
@@ -16,4 +18,11 @@ export function createNewPasswordSchema(t: TFunction): z.ZodString {
     .string()
     .min(minPasswordLength, t('auth.passwordTooShort', { limit: minPasswordLength }))
     .max(maxPasswordLength, t('common.tooLong', { limit: maxPasswordLength }));
+}
+
+export function createResetCodeSchema(t: TFunction): z.ZodString {
+  return z
+    .string()
+    .overwrite(text => text.replace(/\D/g, ''))
+    .length(RESET_CODE_LENGTH, t('auth.reset.codeInvalid', { length: RESET_CODE_LENGTH }));
 }

@@ -34,9 +34,11 @@ export function BandList({ activeBandId, onSelect }: BandListProps): ReactElemen
               <AppText variant="label" color="textSecondary">
                 {t(`bands.roles.${band.role}`)}
               </AppText>
-              <View style={styles.check}>
-                {band.id === activeBandId && <Icon source={Check} />}
-              </View>
+              {activeBandId !== undefined && (
+                <View style={styles.check}>
+                  {band.id === activeBandId && <Icon source={Check} />}
+                </View>
+              )}
             </>
           }
           onPress={() => onSelect(band.id)}

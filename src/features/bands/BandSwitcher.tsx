@@ -3,18 +3,19 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { AppText, BottomSheet, Button, Icon } from '../../components';
+import { AppText, BottomSheet, Button, ButtonRow, Icon } from '../../components';
 import { opacities, sizes, spacing } from '../../theme';
 import { BandList } from './BandList';
 import { useActiveBand, useBandsService } from './contexts';
 import { CreateBandSheet } from './CreateBandSheet';
+import { JoinBandSheet } from './JoinBandSheet';
 
 /** The header of a tab: names the active band and opens the band picker. */
 export function BandSwitcher(): ReactElement {
   const { t } = useTranslation();
   const band = useActiveBand();
   const { selectBand } = useBandsService();
-  const [openSheet, setOpenSheet] = useState<'picker' | 'create' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'picker' | 'create' | 'join' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
 
   return (
@@ -36,11 +37,18 @@ export function BandSwitcher(): ReactElement {
         title={t('bands.pickerTitle')}
         layout="rows"
         footer={
-          <Button
-            variant="outlined"
-            label={t('bands.createBand')}
-            onPress={() => setOpenSheet('create')}
-          />
+          <ButtonRow>
+            <Button
+              variant="outlined"
+              label={t('bands.createBand')}
+              onPress={() => setOpenSheet('create')}
+            />
+            <Button
+              variant="outlined"
+              label={t('bands.joinWithCode')}
+              onPress={() => setOpenSheet('join')}
+            />
+          </ButtonRow>
         }
       >
         <BandList
@@ -52,6 +60,7 @@ export function BandSwitcher(): ReactElement {
         />
       </BottomSheet>
       <CreateBandSheet isOpen={openSheet === 'create'} onClose={closeSheet} />
+      <JoinBandSheet isOpen={openSheet === 'join'} onClose={closeSheet} />
     </>
   );
 }

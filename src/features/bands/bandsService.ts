@@ -1,7 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { ApiClient, Band, Schemas } from '../../api';
+import type { ApiClient, Band, RequestConfig, Schemas } from '../../api';
 import type { UserStorage } from '../../storage';
 
 export interface BandsState {
@@ -15,6 +15,9 @@ export interface BandsService {
   refreshBands(): Promise<void>;
   selectBand(bandId: string): void;
   createBand(name: string): Promise<void>;
+  joinBand(inviteCode: string): Promise<void>;
+  renameBand(bandId: string, name: string): Promise<void>;
+  deleteBand(bandId: string): Promise<void>;
 }
 
 /** Returns the selected band, or the user's only band. Otherwise the user has to pick one. */
@@ -43,14 +46,24 @@ export async function createBandsService(
     store.setState(state => ({ bands: items, selectedBandId: getActiveBand(state)?.id ?? null }));
   }
 
-  function addBand(newBand: Band): void {
-    const otherBands = store.getState().bands?.filter(band => band.id !== newBand.id) ?? [];
-    store.setState({ bands: [...otherBands, newBand], selectedBandId: newBand.id });
+  function getOtherBands(bandId: string): Band[] {
+    return store.getState().bands?.filter(band => band.id !== bandId) ?? [];
+  }
+
+  /** Sends a request that returns a band, then stores and selects that band. */
+  async function saveBand(config: RequestConfig): Promise<void> {
+    const band = await api.request<Band>(config);
+    store.setState({ bands: [...getOtherBands(band.id), band], selectedBandId: band.id });
+  }
+
+  async function deleteBand(bandId: string): Promise<void> {
+    await api.request({ method: 'DELETE', url: `/bands/${bandId}` });
+    store.setState({ bands: getOtherBands(bandId) });
   }
 
   async function createBand(name: string): Promise<void> {
     const data: Schemas['BandCreate'] = { id: nextBandId, name };
-    addBand(await api.request<Band>({ method: 'POST', url: '/bands', data }));
+    await saveBand({ method: 'POST', url: '/bands', data });
     nextBandId = createUuid();
   }
 
@@ -59,5 +72,9 @@ export async function createBandsService(
     refreshBands,
     selectBand: selectedBandId => store.setState({ selectedBandId }),
     createBand,
+    joinBand: code => saveBand({ method: 'POST', url: '/bands/join', data: { code } }),
+    renameBand: (bandId, name) =>
+      saveBand({ method: 'PATCH', url: `/bands/${bandId}`, data: { name } }),
+    deleteBand,
   };
 }

@@ -3,3 +3,5 @@ export * from './bandsService';
 export * from './BandSwitcher';
 export * from './contexts';
 export * from './CreateBandSheet';
+export { formatInviteCode } from './inviteCode';
+export * from './JoinBandSheet';

@@ -3,11 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatKey } from '../../chart';
-import { AppText, BottomSheet, Button, SettingsRow, type SheetProps } from '../../components';
+import {
+  AppText,
+  BottomSheet,
+  Button,
+  SettingsChoiceRow,
+  SettingsRow,
+  type SheetProps,
+} from '../../components';
 import { spacing } from '../../theme';
-import { useAccountService } from '../auth';
 import { CapoControl } from './CapoControl';
-import { ChoiceRow } from './ChoiceRow';
+import { NoteNamesRow } from './NoteNamesRow';
 import { TextSizeRow } from './TextSizeRow';
 import type { ChartDisplay } from './useChartDisplay';
 
@@ -17,33 +23,22 @@ interface DisplaySheetProps extends SheetProps {
 
 const MODES = ['chords', 'numbers', 'lyrics'] as const;
 const SPELLINGS = ['byKey', 'sharps', 'flats'] as const;
-const NOTATION_OPTIONS = [
-  { value: 'english', label: 'Bb · B' },
-  { value: 'german', label: 'B · H' },
-] as const;
 
 export function DisplaySheet({ display, isOpen, onClose }: DisplaySheetProps): ReactElement {
   const { t } = useTranslation();
-  const account = useAccountService();
   const { displayKey, writtenKey, mode, notation, spelling } = display.options;
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose} title={t('chartView.display')}>
       <TextSizeRow />
-      <ChoiceRow
+      <SettingsChoiceRow
         label={t('chartView.show')}
         options={MODES.map(value => ({ value, label: t(`chartView.modes.${value}`) }))}
         value={mode}
         onChange={display.setMode}
       />
-      <ChoiceRow
-        preservesCase
-        label={t('chartView.noteNames')}
-        options={NOTATION_OPTIONS}
-        value={notation}
-        onChange={value => account.updateSettings({ notation: value })}
-      />
+      <NoteNamesRow />
       <View style={styles.songSettings}>
-        <ChoiceRow
+        <SettingsChoiceRow
           label={t('chartView.spelling')}
           options={SPELLINGS.map(value => ({ value, label: t(`chartView.spellings.${value}`) }))}
           value={spelling}

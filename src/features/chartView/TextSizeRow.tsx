@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { AppText, SettingsRow, Slider } from '../../components';
 import { layoutStyles, spacing } from '../../theme';
 import { useAccountService, useUser } from '../auth';
 
-export function TextSizeRow(): ReactElement {
+export function TextSizeRow({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation();
   const account = useAccountService();
   const textSize = useUser(user => user.textSize);
@@ -25,6 +25,7 @@ export function TextSizeRow(): ReactElement {
         </View>
         <AppText variant="button">{t('chartView.points', { size: textSize })}</AppText>
       </View>
+      {children}
     </SettingsRow>
   );
 }

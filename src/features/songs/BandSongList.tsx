@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState } from '../../components';
 import { useCanEdit } from '../bands';
 import { SyncPlaceholder, useSyncRefreshControl } from '../syncStatus';
+import { useBandSongs, useHasLoadedSongs } from './contexts';
 import { SongRow } from './SongRow';
-import { useBandSongs, useHasLoadedSongs } from './SongsContext';
 import { SongSearchResults } from './SongSearchResults';
 
 interface BandSongListProps {

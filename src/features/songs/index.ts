@@ -1,5 +1,5 @@
 export * from './AnimatedSongIcon';
 export * from './BandSongList';
 export * from './SongIcon';
-export * from './SongsContext';
+export * from './contexts';
 export * from './songsService';

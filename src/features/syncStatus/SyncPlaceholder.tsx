@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Skeleton, useAsyncAction } from '../../components';
 import { translateError } from '../../i18n';
-import { useSyncError, useSyncService } from './SyncContext';
+import { useSyncError, useSyncService } from './contexts';
 
 /** Replaces a list that has never synced: a skeleton, or the failure with a retry button. */
 export function SyncPlaceholder({ failureTitle }: { failureTitle: string }): ReactElement {

@@ -1,3 +1,3 @@
-export * from './SyncContext';
+export * from './contexts';
 export * from './SyncPlaceholder';
 export * from './useSyncRefreshControl';

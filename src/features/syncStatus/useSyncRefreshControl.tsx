@@ -3,7 +3,7 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useAsyncAction } from '../../components';
 import { useColors } from '../../theme';
-import { useSyncService } from './SyncContext';
+import { useSyncService } from './contexts';
 
 /** Returns the `refreshControl` of a list that syncs when it is pulled down. */
 export function useSyncRefreshControl(): ReactElement<RefreshControlProps> {

@@ -2,6 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 import { deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
 import { AppState } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
+import Share from 'react-native-share';
 
 import { createNativePlatform } from '../native';
 
@@ -19,6 +20,7 @@ jest.mock('react-native-haptic-feedback', () => ({
   trigger: jest.fn(),
 }));
 jest.mock('react-native-keychain', () => ({}));
+jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
 const WIFI = { type: 'wifi', isConnected: true };
 const CELLULAR = { type: 'cellular', isConnected: true };
@@ -74,4 +76,10 @@ it('wakeLock stays active until every holder has released it', () => {
 
   releaseSecond();
   expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
+});
+
+it('shares text without treating a dismissal as a failure', async () => {
+  await createNativePlatform().shareSheet.shareText('7KQM 42XD');
+
+  expect(Share.open).toHaveBeenCalledWith({ message: '7KQM 42XD', failOnCancel: false });
 });

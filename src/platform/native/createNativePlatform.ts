@@ -3,6 +3,7 @@ import { createNativeAppLifecycle } from './nativeAppLifecycle';
 import { createNativeFileSystem } from './nativeFileSystem';
 import { createNativeHaptics } from './nativeHaptics';
 import { createNativeNetworkStatus } from './nativeNetworkStatus';
+import { createNativeShareSheet } from './nativeShareSheet';
 import { createNativeTokenStore } from './nativeTokenStore';
 import { createNativeWakeLock } from './nativeWakeLock';
 
@@ -18,6 +19,7 @@ export function createNativePlatform(): Platform {
     fileSystem: createNativeFileSystem(),
     haptics: createNativeHaptics(),
     networkStatus: createNativeNetworkStatus(),
+    shareSheet: createNativeShareSheet(),
     tokenStore: createNativeTokenStore(),
     wakeLock: createNativeWakeLock(),
   };

@@ -59,3 +59,10 @@ it('starts in the language of the phone', async () => {
 
   expect(screen.getByRole('button', { name: 'Přihlásit se' })).toBeOnTheScreen();
 });
+
+it('leads a migrated user into the password reset', async () => {
+  await submitSignIn(createErrorResponse(403, 'password_reset_required'));
+
+  expect(screen.getByText(/Your account has moved/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('anna@example.com');
+});

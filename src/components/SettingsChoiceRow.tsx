@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { SegmentedControl, SettingsRow } from '../../components';
+import { SegmentedControl } from './SegmentedControl';
+import { SettingsRow } from './SettingsRow';
 
-export function ChoiceRow<Value extends string>(
+export function SettingsChoiceRow<Value extends string>(
   props: ComponentProps<typeof SegmentedControl<Value>>,
 ): ReactElement {
   return (

@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+
+import type { TabParamList } from '../screens/routes';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SongsScreen } from '../screens/SongsScreen';
+import { SCREEN_OPTIONS } from './stack';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactElement {
+  return (
+    <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={props => <TabBar {...props} />}>
+      <Tabs.Screen name="Songs" component={SongsScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

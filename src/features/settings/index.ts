@@ -1,0 +1,2 @@
+export * from './DisplaySettings';
+export * from './DeleteAccountButton';

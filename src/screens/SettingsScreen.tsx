@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button, SettingsLinkRow } from '../components';
+import { useAccountService, useUser } from '../features/auth';
+import { useActiveBand } from '../features/bands';
+import { DisplaySettings } from '../features/settings';
+import { sizes, spacing } from '../theme';
+import { TabScreenLayout } from './TabScreenLayout';
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const band = useActiveBand();
+  const displayName = useUser(user => user.displayName);
+  const { signOut } = useAccountService();
+
+  return (
+    <TabScreenLayout title={t('settings.title')}>
+      <ScrollView contentContainerStyle={styles.content}>
+        <View>
+          <SettingsLinkRow
+            label={t('settings.account')}
+            value={displayName}
+            onPress={() => navigation.navigate('Account')}
+          />
+          <SettingsLinkRow
+            label={t('settings.band')}
+            value={band.name}
+            detail={t(`bands.roles.${band.role}`)}
+            onPress={() => navigation.navigate('BandAdmin')}
+          />
+        </View>
+        <DisplaySettings />
+        <Button variant="outlined" label={t('auth.signOut')} onPress={signOut} />
+      </ScrollView>
+    </TabScreenLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl, padding: sizes.screenMargin, paddingTop: spacing.xs },
+});
