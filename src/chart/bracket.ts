@@ -1,4 +1,4 @@
-import { hasLowerCaseRoot, matchChord, SEPARATOR_PATTERN, type Chord } from './chord';
+import { hasLowerCaseRoot, matchChord, parseChord, SEPARATOR_PATTERN, type Chord } from './chord';
 import type { Notation } from './notes';
 
 export type BracketToken =
@@ -9,13 +9,6 @@ const WORD = /[^\s|(),;]+/y;
 // Words whose first letter would otherwise be read as a chord: `A tempo`, `A-men`.
 const PERFORMANCE_DIRECTION = /a (?:tempo|cap{1,2}el{1,2}a)/iy;
 const HYPHENATED_WORD = /[a-h]-[i-w][^\s|(),;]*/iy;
-
-// A whole songbook repeats a few hundred distinct brackets.
-const MAX_CACHED_BRACKETS = 2_000;
-const tokenCaches: Record<Notation, Map<string, readonly BracketToken[]>> = {
-  english: new Map(),
-  german: new Map(),
-};
 
 function matchAt(pattern: RegExp, text: string, index: number): string | undefined {
   pattern.lastIndex = index;
@@ -53,12 +46,7 @@ function readTokens(content: string, notation: Notation): BracketToken[] {
 
 /** Splits the text between `[` and `]`. The tokens' texts concatenate to `content`. */
 export function tokenizeBracket(content: string, notation: Notation): readonly BracketToken[] {
-  const cache = tokenCaches[notation];
-  const cachedTokens = cache.get(content);
-  if (cachedTokens) return cachedTokens;
-
-  if (cache.size >= MAX_CACHED_BRACKETS) cache.clear();
-  const tokens = readTokens(content, notation);
-  cache.set(content, tokens);
-  return tokens;
+  // Nearly every bracket is one chord, which a single match reads.
+  const chord = parseChord(content, notation);
+  return chord ? [{ type: 'chord', text: content, chord }] : readTokens(content, notation);
 }

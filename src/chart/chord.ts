@@ -33,7 +33,8 @@ const CHORD = new RegExp(
 );
 
 export function hasLowerCaseRoot(chordText: string): boolean {
-  return /^[a-h]/.test(chordText);
+  const letter = chordText.charAt(0);
+  return letter >= 'a' && letter <= 'h';
 }
 
 /** Reads the chord that starts at `index` and ends at a separator or at the end of `text`. */
@@ -42,7 +43,8 @@ export function matchChord(text: string, index: number, notation: Notation): Cho
   const match = CHORD.exec(text);
   if (!match) return null;
 
-  const [chordText, root = '', minorSuffix, extension = '', bass] = match;
+  // Array destructuring runs an iterator, which is slow without a JIT compiler.
+  const { 0: chordText, 1: root = '', 2: minorSuffix, 3: extension = '', 4: bass } = match;
   const isBassOnly = text.charAt(index - 1) === '/' && chordText === root;
   const impliesMinor = hasLowerCaseRoot(root) && !isBassOnly && !extension.startsWith('dim');
   return {

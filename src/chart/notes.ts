@@ -22,6 +22,9 @@ const NOTE_NAMES = {
 const ACCIDENTAL_SEMITONES = { '': 0, '#': 1, b: -1 };
 const SHARP_SIGNS = ['#', '♯', 'is'];
 
+// Bounded, because NOTE_PATTERN matches about 110 texts.
+const notesByText: Record<Notation, Record<string, Note>> = { english: {}, german: {} };
+
 export function normalizePitch(semitones: number): number {
   return ((semitones % SEMITONES_PER_OCTAVE) + SEMITONES_PER_OCTAVE) % SEMITONES_PER_OCTAVE;
 }
@@ -42,13 +45,17 @@ function parseAccidental(sign: string): keyof typeof ACCIDENTAL_SEMITONES {
   return SHARP_SIGNS.includes(sign) ? '#' : 'b';
 }
 
-/** `text` must match `NOTE_PATTERN`. */
-export function parseNote(text: string, notation: Notation): Note {
+function createNote(text: string, notation: Notation): Note {
   const isGermanB = notation === 'german' && text.toUpperCase() === 'B';
   const accidental = isGermanB ? 'b' : parseAccidental(text.slice(1));
   const letter = text.charAt(0).toUpperCase().replace('H', 'B');
   const pitch = NOTE_NAMES.sharps.indexOf(letter) + ACCIDENTAL_SEMITONES[accidental];
   return { pitch: normalizePitch(pitch), name: letter + accidental };
+}
+
+/** `text` must match `NOTE_PATTERN`. */
+export function parseNote(text: string, notation: Notation): Note {
+  return (notesByText[notation][text] ??= createNote(text, notation));
 }
 
 /** Converts an English note name to `notation`. */

@@ -72,28 +72,33 @@ function trimBlankLines(lines: ChartLine[]): ChartLine[] {
 
 /** A section's `lines` omit its tag, hidden directives and leading and trailing blank lines. */
 export function parseChart(body: string, notation: Notation): Chart {
-  let section: Omit<ChartSection, 'id'> = { name: '', lineStart: 0, lineEnd: 0, lines: [] };
-  const sections = [section];
+  let currentSection: Omit<ChartSection, 'id'> = { name: '', lineStart: 0, lineEnd: 0, lines: [] };
+  const sections = [currentSection];
 
   body.split('\n').forEach((text, lineIndex) => {
     const directive = parseDirective(text);
     if (directive?.name === 'section') {
-      section = { name: directive.value, lineStart: lineIndex, lineEnd: lineIndex + 1, lines: [] };
-      sections.push(section);
+      currentSection = {
+        name: directive.value,
+        lineStart: lineIndex,
+        lineEnd: lineIndex + 1,
+        lines: [],
+      };
+      sections.push(currentSection);
       return;
     }
     const line = directive
       ? parseDirectiveLine(directive, lineIndex, notation)
       : parseTextLine(text, lineIndex, notation);
-    if (line) section.lines.push(line);
-    section.lineEnd = lineIndex + 1;
+    if (line) currentSection.lines.push(line);
+    currentSection.lineEnd = lineIndex + 1;
   });
 
   const occurrenceCounts = new Map<string, number>();
   return {
     sections: sections
-      .map(item => ({ ...item, lines: trimBlankLines(item.lines) }))
-      .filter((item, index) => index > 0 || item.lines.length > 0)
-      .map(item => ({ id: createSectionId(item.name, occurrenceCounts), ...item })),
+      .map(section => ({ ...section, lines: trimBlankLines(section.lines) }))
+      .filter((section, index) => index > 0 || section.lines.length > 0)
+      .map(section => ({ id: createSectionId(section.name, occurrenceCounts), ...section })),
   };
 }

@@ -15,7 +15,7 @@ export function parseDirective(line: string): Directive | null {
   const match = DIRECTIVE.exec(line.trim());
   if (!match) return null;
 
-  const [, name = '', argument = ''] = match;
+  const { 1: name = '', 2: argument = '' } = match;
   return { name: name.toLowerCase(), value: argument.replace(/^\s*:/, '').trim() };
 }
 

@@ -1,5 +1,5 @@
 import { tokenizeBracket } from './bracket';
-import type { Chord } from './chord';
+import { parseChord, type Chord } from './chord';
 import {
   formatKey,
   getKeyAccidentals,
@@ -60,6 +60,9 @@ export function transposeChord(chord: Chord, transposition: Transposition): stri
 }
 
 function transposeBracket(content: string, transposition: Transposition): string {
+  const chord = parseChord(content, transposition.notation);
+  if (chord) return `[${transposeChord(chord, transposition)}]`;
+
   let text = '';
   for (const token of tokenizeBracket(content, transposition.notation)) {
     text += token.type === 'chord' ? transposeChord(token.chord, transposition) : token.text;
@@ -73,7 +76,9 @@ function createLineTransposer(options: TransposeOptions): (line: string) => stri
   const results = new Map<string, string>();
 
   function replaceBracket(_bracket: string, content: string): string {
-    const result = results.get(content) ?? transposeBracket(content, transposition);
+    const cachedResult = results.get(content);
+    if (cachedResult) return cachedResult;
+    const result = transposeBracket(content, transposition);
     results.set(content, result);
     return result;
   }
@@ -94,9 +99,13 @@ export function transposeBody(body: string, options: TransposeOptions): string {
 
     const key = directive.name === 'key' ? parseKey(directive.value, notation) : null;
     if (!key) return line;
-    const movedKey = transposeKey(key.name, semitones);
-    transposeLine = createLineTransposer({ sourceKey: key.name, targetKey: movedKey, notation });
-    return line.replace(/\{[^}]*\}/, `{key: ${formatKey(movedKey, notation)}}`);
+    const transposedKey = transposeKey(key.name, semitones);
+    transposeLine = createLineTransposer({
+      sourceKey: key.name,
+      targetKey: transposedKey,
+      notation,
+    });
+    return line.replace(/\{[^}]*\}/, `{key: ${formatKey(transposedKey, notation)}}`);
   });
   return lines.join('\n');
 }
