@@ -1,4 +1,5 @@
 import { BRACKET } from '../syntax';
+import { isTablature } from './chordLines';
 import { formatDirective, isKeyDirective } from './directives';
 import type { SectionLabel } from './labels';
 import type { HeadingLine, SourceLine } from './sourceLines';
@@ -20,7 +21,7 @@ function createSection(start: Pick<SourceSection, 'type' | 'label' | 'target'>):
 }
 
 function containsLyrics(text: string): boolean {
-  return /[^\P{L}x]/u.test(text.replace(BRACKET, ''));
+  return /[^\P{L}x]/u.test(text.replace(BRACKET, '')) && !isTablature(text);
 }
 
 class SectionGrouper {
@@ -68,8 +69,7 @@ class SectionGrouper {
     } else {
       this.startSection(createSection(heading));
     }
-    if (heading.repeatCount)
-      this.current.lines.push(formatDirective('comment', heading.repeatCount));
+    if (heading.comment) this.current.lines.push(formatDirective('comment', heading.comment));
   }
 
   private addText(text: string, label: SectionLabel | undefined): void {

@@ -2,12 +2,14 @@ import type { Notation } from '../notes';
 import { formatDirective, isSectionTag, splitInlineDirectives } from './directives';
 import { groupSections, type SourceSection } from './groupSections';
 import { convertHeader } from './header';
-import { inlineChordLines } from './inlineChords';
+import { convertChordLines, inlineChordLines } from './inlineChords';
 import { extractMetadata, type Metadata } from './metadata';
 import { nameSections } from './nameSections';
 import { splitNormalizedLines } from './normalizeText';
-import { resolveChordReferences, resolveSectionReferences } from './references';
+import { bracketParenthesizedChords } from './parenthesizedChords';
+import { CHORD_REFERENCE, resolveChordReferences, resolveSectionReferences } from './references';
 import { readSourceLine } from './sourceLines';
+import type { KnownFields } from './titleLines';
 import { detectTonality, type Tonality } from './tonality';
 import type { ChartLanguage } from './vocabulary';
 
@@ -17,6 +19,8 @@ export interface ImportOptions {
   language: ChartLanguage;
   /** The text continues a song: only a label starts a section, and any `{key}` is a key change. */
   isInsideSection?: boolean;
+  /** What the song already has. A title or author line that differs stays in the body. */
+  knownFields?: KnownFields;
 }
 
 export interface ImportedSong extends Tonality {
@@ -39,14 +43,14 @@ function createSong(body: string, metadata: Metadata, tonality: Tonality): Impor
   return { body, ...tonality, title, author, bpm, timeSignature };
 }
 
-/** Text with a section tag is in the stored format. Only the metadata above the tag is removed. */
+/** Text with a section tag is in the stored format. Only its metadata and chord lines change. */
 function importStoredFormat(lines: string[], options: ImportOptions): ImportedSong {
   const firstTagIndex = lines.findIndex(isSectionTag);
   const { metadata, lines: preamble } = extractMetadata(
     lines.slice(0, firstTagIndex),
     options.isInsideSection,
   );
-  const text = preamble.concat(lines.slice(firstTagIndex)).join('\n');
+  const text = convertChordLines(preamble.concat(lines.slice(firstTagIndex)).join('\n'));
   const body = preamble.length < firstTagIndex ? text.trimStart() : text;
   return createSong(body, metadata, detectTonality(body, options.defaultNotation, metadata));
 }
@@ -54,7 +58,7 @@ function importStoredFormat(lines: string[], options: ImportOptions): ImportedSo
 function importForeignFormat(textLines: string[], options: ImportOptions): ImportedSong {
   const { defaultNotation, language, isInsideSection = false } = options;
   const { metadata, lines } = extractMetadata(
-    convertHeader(textLines.flatMap(splitInlineDirectives)),
+    convertHeader(bracketParenthesizedChords(textLines).flatMap(splitInlineDirectives), options),
     isInsideSection,
   );
   const sourceLines = inlineChordLines(lines.flatMap(line => readSourceLine(line, language)));
@@ -62,8 +66,11 @@ function importForeignFormat(textLines: string[], options: ImportOptions): Impor
 
   const tonality = detectTonality(formatBody(sections), defaultNotation, metadata);
   const resolved = resolveSectionReferences(resolveChordReferences(sections, tonality), tonality);
-  // Dropping a `[%]` can join a letter and a combining accent.
-  return createSong(formatBody(resolved).normalize('NFC'), metadata, tonality);
+  const body = formatBody(resolved);
+  if (!lines.some(line => line.includes(CHORD_REFERENCE)))
+    return createSong(body, metadata, tonality);
+  // Dropping a `[%]` can join a letter and a combining accent, or leave a chord line.
+  return createSong(convertChordLines(body.normalize('NFC')), metadata, tonality);
 }
 
 /** Converts a chart, as people write and publish them, to the stored format. Never throws. */

@@ -1,5 +1,6 @@
 export { formatDirective, hasSectionTag } from './directives';
 export { importChart, type ImportedSong, type ImportOptions } from './importChart';
+export { convertChordLines } from './inlineChords';
 export { getKeyAfterLines } from './references';
 export { DEFAULT_KEY } from './suggestKey';
 export { detectTonality, hasPlainB, type Tonality } from './tonality';

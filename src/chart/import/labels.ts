@@ -15,6 +15,7 @@ export interface LabelMatch {
   length: number;
 }
 
+const ROMAN_NUMERALS = ['I', 'II', 'III', 'IV', 'V', 'VI'];
 const SHORT_LABEL_KINDS: Record<string, SectionKind> = {
   B: 'bridge',
   '*': 'bridge',
@@ -33,6 +34,8 @@ const PUNCTUATED_WORD_LABELS = [
 ];
 const BARE_WORD_LABEL = new RegExp(`^\\(?${WORD}${NUMBER}\\.?\\)?${AT_LINE_END}`, 'iu');
 const ORDINAL_WORD_LABEL = new RegExp(`^\\[?(\\d{1,2})\\. ?${WORD}(?::|\\]?$)`, 'iu');
+const ROMAN_WORD_LABEL = /^\[?(\p{L}{4,14}) (I{1,3}|IV|VI?)\.?\]?:?$/u;
+const LETTERED_LABEL = /^\[?([\p{L}-]{4,14} \d[A-Da-d])\]?:?$/u;
 const QUALIFIED_LABEL = /^(?:\[([\p{L}\d :&-]{1,40})\]|(\p{L}+[ /-]\p{L}+(?: \d)?):)$/u;
 const CUSTOM_LABEL = /^\(?@(\p{L}[\p{L}\d -]{0,30}):\)?/u;
 const VERSE_NUMBER = /^\(?(\d{1,2})(?:\.[):]?|[):])(?![\d.])/;
@@ -41,7 +44,8 @@ const CHORUS_LABEL = new RegExp(
   `^[([]?(R|[Rr]efr?|REFR?|Rf|®)(?:\\.? ?(\\d)(?![\\dx×]))?(?:\\.?:|\\.(?!\\p{L}?\\.)|${AT_LINE_END})[)\\]]?`,
   'u',
 );
-const LETTER_LABEL = /^\(?([BCV*])(\d)?:(?!\|?-| ?[x\d]{6})\)?/;
+const NUMBERED_V_LABEL = /^\[?(V)(\d)\]?$/;
+const LETTER_LABEL = /^\(?(C[Hh]|[BCV*])(\d)?:(?!\|?-| ?[x\d]{6})\)?/;
 
 function createLabel(kind: LabelKind, word: string, digits?: string): SectionLabel {
   const number = digits === undefined ? undefined : Number(digits);
@@ -68,11 +72,16 @@ function createWordMatch(text = '', word = '', digits?: string): LabelMatch | nu
   return kind ? { label: createLabel(kind, word, digits), length: text.length } : null;
 }
 
-/** `Verse 1:`, `[Chorus]`, `REFRÉN`, `2. sloka`. */
+/** `Verse 1:`, `[Chorus]`, `REFRÉN`, `2. sloka`, `Verse II`. */
 function matchWordLabel(line: string): LabelMatch | null {
+  if (!/\p{L}{3}/u.test(line)) return null;
   const [ordinalText, ordinalDigits, ordinalWord] = ORDINAL_WORD_LABEL.exec(line) ?? [];
   if (ordinalWord && !isCommonInLyrics(ordinalWord)) {
     return createWordMatch(ordinalText, ordinalWord, ordinalDigits);
+  }
+  const [romanText, romanWord, numeral] = ROMAN_WORD_LABEL.exec(line) ?? [];
+  if (romanWord && numeral && !isCommonInLyrics(romanWord)) {
+    return createWordMatch(romanText, romanWord, String(ROMAN_NUMERALS.indexOf(numeral) + 1));
   }
   for (const pattern of PUNCTUATED_WORD_LABELS) {
     const [text, word, digits] = pattern.exec(line) ?? [];
@@ -88,20 +97,21 @@ function matchShortLabel(line: string, language: ChartLanguage): LabelMatch | nu
   if (verse) {
     return { label: createDefaultLabel('verse', language, verse[1]), length: verse[0].length };
   }
-  const [text, letters = '', digits] = CHORUS_LABEL.exec(line) ?? LETTER_LABEL.exec(line) ?? [];
+  const [text, letters = '', digits] =
+    CHORUS_LABEL.exec(line) ?? LETTER_LABEL.exec(line) ?? NUMBERED_V_LABEL.exec(line) ?? [];
   if (text === undefined) return null;
   const kind = SHORT_LABEL_KINDS[letters] ?? 'chorus';
   return { label: createDefaultLabel(kind, language, digits), length: text.length };
 }
 
-/** `@mezihra:`, `Final Chorus:`, `[Guitar Solo]`. */
+/** `@mezihra:`, `Final Chorus:`, `[Guitar Solo]`, `Chorus 1A`. */
 function matchCustomLabel(line: string): LabelMatch | null {
   const [text, customName = ''] = CUSTOM_LABEL.exec(line) ?? [];
   if (text !== undefined) {
     const label = createLabel(getLabelKind(customName) ?? 'other', customName.trim());
     return { label, length: text.length };
   }
-  const match = QUALIFIED_LABEL.exec(line);
+  const match = QUALIFIED_LABEL.exec(line) ?? LETTERED_LABEL.exec(line);
   const name = match?.[1] ?? match?.[2];
   if (!name?.split(/[ :/-]/).some(word => getLabelKind(word) && !isCommonInLyrics(word)))
     return null;

@@ -12,7 +12,7 @@ interface Original {
   key: string;
 }
 
-const CHORD_REFERENCE = '[%]';
+export const CHORD_REFERENCE = '[%]';
 // Both limits keep the output linear in the input. A body that reaches the first cannot be saved.
 const MAX_COPIED_CHARACTERS = 50_000;
 const MAX_REFERENCED_BRACKET_CHARACTERS = 40;

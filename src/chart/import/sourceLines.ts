@@ -17,7 +17,8 @@ export interface HeadingLine {
   label: SectionLabel;
   /** The section to copy, when it differs from `label`: `4. = 1.` */
   target?: SectionLabel;
-  repeatCount?: string;
+  /** A repeat count or a playing note beside the label. */
+  comment?: string;
 }
 
 export type SourceLine =
@@ -37,6 +38,9 @@ const DIRECTIVE_ALIASES = new Map([
 ]);
 const COMMENT_DIRECTIVES = ['c', 'ci', 'cb', 'comment', 'comment_italic', 'comment_box'];
 const REPEAT_COUNT = new RegExp(`^${REPEAT_COUNT_PATTERN}[\\])]?:?$`, 'i');
+const REPEAT_INSTRUCTION = /^[([]?(?:repeat|opakuj|opakova[tť]) ([^()[\]]{1,30})[)\]]?$/i;
+const COUNT_BEFORE_LABEL = /^(\d ?[x×]) (.{1,30})$/;
+const COMMENT_AFTER_LABEL = /^(\D.{2,20}) \((\p{L}{4}[\p{L}\d ,]{0,40})\):?$/u;
 
 function readSectionDirective(directive: Directive, language: ChartLanguage): SourceLine | null {
   const name = DIRECTIVE_ALIASES.get(directive.name) ?? directive.name;
@@ -72,16 +76,29 @@ function readDirective(line: string, directive: Directive, language: ChartLangua
   return [readSectionDirective(directive, language) ?? { type: 'directive', text: line }];
 }
 
+/** `Repeat chorus`, `2x Ref.`, `Bridge (softly)`. */
+function readAnnotatedLabel(line: string, language: ChartLanguage): HeadingLine | null {
+  const [, repeatedText] = REPEAT_INSTRUCTION.exec(line) ?? [];
+  if (repeatedText) {
+    const heading = readText(repeatedText, language);
+    return heading.type === 'label' ? { ...heading, type: 'reference' } : null;
+  }
+  const [, count, countedText] = COUNT_BEFORE_LABEL.exec(line) ?? [];
+  const [, labelText = countedText, comment = count] = COMMENT_AFTER_LABEL.exec(line) ?? [];
+  const label = labelText ? parseLabel(labelText, language) : null;
+  return label && { type: 'label', label, comment };
+}
+
 function readText(text: string, language: ChartLanguage): SourceLine {
   const line = text.trimStart();
   const match = matchLabel(line, language);
-  if (!match) return { type: 'text', text };
+  if (!match) return readAnnotatedLabel(line, language) ?? { type: 'text', text };
 
   const { label } = match;
   const rest = line.slice(match.length).trimStart();
   const type = /^\(.*[:.]\)/.test(line) ? 'reference' : 'label';
   if (/^[\])]?:?$/.test(rest)) return { type, label };
-  if (REPEAT_COUNT.test(rest)) return { type, label, repeatCount: rest.replace(/[()\]:]/g, '') };
+  if (REPEAT_COUNT.test(rest)) return { type, label, comment: rest.replace(/[()\]:]/g, '') };
 
   const target = rest.startsWith('=') && parseLabel(rest.slice(1).trimStart(), language);
   if (target) return { type: 'reference', label, target };

@@ -8,6 +8,13 @@ interface Triad {
   count: number;
 }
 
+/** Added to a key's mean triad fit, which is between 0 and 1. */
+interface KeyWeights {
+  firstChord: number;
+  lastChord: number;
+  minorKey: number;
+}
+
 export const DEFAULT_KEY = 'C';
 
 const CANDIDATE_KEYS = [...MAJOR_KEYS, ...MINOR_KEYS].map(resolveKey);
@@ -24,9 +31,11 @@ const MINOR_KEY_FIT = {
 const MAJOR_SCALE_SEMITONES = [0, 2, 4, 5, 7, 9, 11];
 const MINOR_SCALE_SEMITONES = [0, 2, 3, 5, 7, 8, 10];
 const SCALE_BASS_FIT = 0.5;
-const FIRST_CHORD_WEIGHT = 0.15;
-const LAST_CHORD_WEIGHT = 0.04;
-const TONIC_SHARE_WEIGHT = 0.1;
+
+// Slovak and Czech charts start on the tonic far more often than English ones do.
+const SLOVAK_CZECH_WEIGHTS: KeyWeights = { firstChord: 0.4, lastChord: 0.04, minorKey: 0 };
+const DEFAULT_WEIGHTS: KeyWeights = { firstChord: 0.1, lastChord: 0.04, minorKey: -0.05 };
+const SLOVAK_CZECH_LETTER = /[čďěľňřšťůýž]/;
 
 function isMinorChord(chord: Chord): boolean {
   return chord.minorSuffix !== '';
@@ -70,22 +79,22 @@ export function getBestKeyFit(chords: Chord[]): number {
   return Math.max(...fits);
 }
 
-function scoreKey(key: Key, chords: Chord[], triads: Triad[]): number {
-  let score = 0;
+function scoreKey(key: Key, chords: Chord[], triads: Triad[], weights: KeyWeights): number {
+  let score = key.isMinor ? weights.minorKey : 0;
   for (const triad of triads) {
-    const isTonic = triad.pitch === key.tonic.pitch && triad.isMinor === key.isMinor;
-    const share = triad.count / chords.length;
-    score += share * (getTriadFit(triad, key) + (isTonic ? TONIC_SHARE_WEIGHT : 0));
+    score += (getTriadFit(triad, key) * triad.count) / chords.length;
   }
-  if (isTonicChord(chords[0], key)) score += FIRST_CHORD_WEIGHT;
-  if (isTonicChord(chords[chords.length - 1], key)) score += LAST_CHORD_WEIGHT;
+  if (isTonicChord(chords[0], key)) score += weights.firstChord;
+  if (isTonicChord(chords[chords.length - 1], key)) score += weights.lastChord;
   return score;
 }
 
 /** The most likely key of `chords`, spelled as they spell its tonic. */
-export function suggestKey(chords: Chord[]): string {
+export function suggestKey(chords: Chord[], lyricLines: string[]): string {
+  const isSlovakOrCzech = lyricLines.some(line => SLOVAK_CZECH_LETTER.test(line));
+  const weights = isSlovakOrCzech ? SLOVAK_CZECH_WEIGHTS : DEFAULT_WEIGHTS;
   const triads = countTriads(chords);
-  const scores = CANDIDATE_KEYS.map(key => scoreKey(key, chords, triads));
+  const scores = CANDIDATE_KEYS.map(key => scoreKey(key, chords, triads, weights));
   const key = CANDIDATE_KEYS[scores.indexOf(Math.max(...scores))] ?? resolveKey(DEFAULT_KEY);
   const tonic = chords.find(chord => isTonicChord(chord, key))?.root ?? key.tonic;
   return tonic.name + (key.isMinor ? 'm' : '');

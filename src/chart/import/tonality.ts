@@ -3,7 +3,7 @@ import { parseChord, type Chord } from '../chord';
 import { parseKey } from '../keys';
 import { normalizePitch, type Notation } from '../notes';
 import { getChords } from '../progression';
-import { BRACKET, parseDirective } from '../syntax';
+import { BRACKET, getLyricLines, parseDirective } from '../syntax';
 import { isKeyDirective } from './directives';
 import type { Metadata } from './metadata';
 import { getBestKeyFit, suggestKey } from './suggestKey';
@@ -16,12 +16,25 @@ export interface Tonality {
 const NOTE_H = /(?:^|\/)h/i;
 const NOTE_B_FLAT = /(?:^|\/)[Bb][b♭]/;
 const PLAIN_B = /(?:^|\/)[Bb](?![#b♯♭]|es)/;
+const NOTE_A_SHARP = /(?:^|\/)A[#♯]/;
+const BASS_NOTE = /^\/[A-H][#b]?$/;
 const SHARP_TRIAD = /^[A-G][#♯](?!dim)/;
 // In the units of getBestKeyFit, where a diatonic triad adds about 1.
 const CLEAR_FIT_MARGIN = 0.35;
 const CHORD_TONE_BASS_FIT = 0.5;
 // A chart that is spelled with sharps would write B flat as `A#`.
 const SHARP_SPELLING_FIT = 0.3;
+const A_SHARP_FIT = 0.3;
+// B natural is the dominant of E, while B flat is a tritone from it.
+const RESOLUTION_TO_E_FIT = 0.5;
+
+/** A bass note alone, as in `[/B]`, keeps its slash so that it does not count as a triad. */
+function getBracketChordTexts(content: string): string[] {
+  if (BASS_NOTE.test(content)) return [content];
+  return tokenizeBracket(content, 'english').flatMap(token =>
+    token.type === 'chord' ? [token.text] : [],
+  );
+}
 
 /** The distinct chords and key changes of `body`, as typed. */
 function getChordTexts(body: string): string[] {
@@ -30,10 +43,7 @@ function getChordTexts(body: string): string[] {
     if (directive) return directive.name === 'key' ? [directive.value] : [];
     return (line.match(BRACKET) ?? []).map(bracket => bracket.slice(1, -1));
   });
-  const texts = Array.from(new Set(contents))
-    .flatMap(content => tokenizeBracket(content, 'english'))
-    .flatMap(token => (token.type === 'chord' ? [token.text] : []));
-  return Array.from(new Set(texts));
+  return Array.from(new Set(Array.from(new Set(contents)).flatMap(getBracketChordTexts)));
 }
 
 /** Whether the pitch of any chord in `body` depends on the notation. */
@@ -50,17 +60,35 @@ function hasChordToneBass({ root, bass, minorSuffix }: Chord): boolean {
 function getNotationFit(chordTexts: string[], notation: Notation): number {
   const chords = chordTexts.flatMap(text => parseChord(text, notation) ?? []);
   const bassFit = chords.filter(hasChordToneBass).length * CHORD_TONE_BASS_FIT;
-  const matchesSpelling = notation === 'english' && chordTexts.some(text => SHARP_TRIAD.test(text));
-  return getBestKeyFit(chords) + bassFit + (matchesSpelling ? SHARP_SPELLING_FIT : 0);
+  return getBestKeyFit(chords) + bassFit;
 }
 
-function detectNotation(chordTexts: string[], defaultNotation: Notation): Notation {
+function alwaysResolvesBToE(body: string): boolean {
+  const roots = getChords(body, 'english').map(chord => chord.root.name);
+  const nextRoots = roots.filter((root, index) => root !== 'B' && roots[index - 1] === 'B');
+  return nextRoots.length > 0 && nextRoots.every(root => root === 'E');
+}
+
+/** Evidence for B natural that the set of pitches does not show. */
+function getEnglishBonus(body: string): number {
+  if (!hasPlainB(body)) return 0;
+  const chordTexts = getChordTexts(body);
+  let bonus = alwaysResolvesBToE(body) ? RESOLUTION_TO_E_FIT : 0;
+  if (chordTexts.some(text => SHARP_TRIAD.test(text))) bonus += SHARP_SPELLING_FIT;
+  if (chordTexts.some(text => NOTE_A_SHARP.test(text))) bonus += A_SHARP_FIT;
+  return bonus;
+}
+
+function detectNotation(body: string, keyText: string, defaultNotation: Notation): Notation {
+  const chordTexts = [keyText, ...getChordTexts(body)];
   if (chordTexts.some(text => NOTE_H.test(text))) return 'german';
   if (chordTexts.some(text => NOTE_B_FLAT.test(text))) return 'english';
+  if (!chordTexts.some(text => PLAIN_B.test(text))) return defaultNotation;
 
-  const germanLead = getNotationFit(chordTexts, 'german') - getNotationFit(chordTexts, 'english');
-  if (Math.abs(germanLead) < CLEAR_FIT_MARGIN) return defaultNotation;
-  return germanLead > 0 ? 'german' : 'english';
+  const englishFit = getNotationFit(chordTexts, 'english') + getEnglishBonus(body);
+  const germanFit = getNotationFit(chordTexts, 'german');
+  if (Math.abs(germanFit - englishFit) < CLEAR_FIT_MARGIN) return defaultNotation;
+  return germanFit > englishFit ? 'german' : 'english';
 }
 
 /** The chords before the first key change, or all chords when none precedes it. */
@@ -78,8 +106,9 @@ export function detectTonality(
   stated: Pick<Metadata, 'keyText' | 'notation'> = {},
 ): Tonality {
   const { keyText = '' } = stated;
-  const notation =
-    stated.notation ?? detectNotation([keyText, ...getChordTexts(body)], defaultNotation);
-  const key = parseKey(keyText, notation)?.name ?? suggestKey(getOpeningChords(body, notation));
+  const notation = stated.notation ?? detectNotation(body, keyText, defaultNotation);
+  const key =
+    parseKey(keyText, notation)?.name ??
+    suggestKey(getOpeningChords(body, notation), getLyricLines(body));
   return { key, notation };
 }

@@ -41,7 +41,7 @@ const LABEL_WORDS: [LabelKind, string][] = [
   ['interlude', 'interlude instrumental inst medzihra mezihra'],
   ['outro', 'outro ending dohra zaver end koniec konec'],
   ['coda', 'coda koda'],
-  ['other', 'tag solo vamp turnaround turn break breakdown riff rap rec recitativ recital'],
+  ['other', 'tag hook solo vamp turnaround turn break breakdown riff rap rec recitativ recital'],
 ];
 const KINDS_BY_WORD = new Map(
   LABEL_WORDS.flatMap(([kind, words]) => words.split(' ').map(word => [word, kind] as const)),

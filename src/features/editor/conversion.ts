@@ -1,5 +1,5 @@
 import { limits } from '../../api';
-import { detectTonality, hasSectionTag, importChart } from '../../chart';
+import { convertChordLines, detectTonality, hasSectionTag, importChart } from '../../chart';
 import type { ImportedSong, ImportOptions } from '../../chart';
 import { DEFAULT_TIME_SIGNATURE, type SongFormValues } from './songForm';
 import { applyTextEdit, type TextEdit } from './textEdits';
@@ -67,7 +67,7 @@ export function convertPaste(
 
   // One line may come from dictation or a keyboard suggestion, which a new tag would interrupt.
   const isInsideSection = !isMultiline || hasSectionTag(precedingText);
-  const song = importChart(text, { ...options, isInsideSection });
+  const song = importChart(text, { ...options, isInsideSection, knownFields: values });
   const leadingBreak = start > 0 && /^[\r\n]/.test(text) ? '\n' : '';
   const trailingSpace = text.slice(text.trimEnd().length).replaceAll('\r', '');
   const convertedText = leadingBreak + song.body.trim() + trailingSpace;
@@ -79,11 +79,13 @@ export function convertPaste(
   return { values: suggestTonality(filledValues, options), cursorIndex };
 }
 
-/** Imports a body that has no section tag, and brings the suggestions up to date. */
+/** Imports a body without a section tag, or only the chord lines of one with a tag. */
 export function convertForSave(values: SongFormValues, options: ImportOptions): SongFormValues {
   if (values.body.length > limits.bodyLength) return values;
-  if (hasSectionTag(values.body)) return suggestTonality(values, options);
+  if (hasSectionTag(values.body)) {
+    return suggestTonality({ ...values, body: convertChordLines(values.body) }, options);
+  }
 
-  const song = importChart(values.body, options);
+  const song = importChart(values.body, { ...options, knownFields: values });
   return applyChartTonality(fillEmptyFields({ ...values, body: song.body }, song), song, options);
 }

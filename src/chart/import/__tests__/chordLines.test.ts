@@ -12,6 +12,12 @@ describe('chords over lyrics', () => {
     ['bar lines', '|    C    |\nblue door here', '[|]blue [C]door [|]here'],
     ['lower-case minor chords', 'a    d\nblue door', '[a]blue [d]door'],
     ['a repeat count', 'C          (2x)\nblue door', '[C]blue door [(2x)]'],
+    ['a playing note with a space', 'C         (let ring)\nblue door', '[C]blue door [(let ring)]'],
+    ['a suffix after a space', 'A mi      G 7\nblue door here', '[Ami]blue door [G7]here'],
+    ['a alone among lower-case chords', 'e\none\na\ntwo', '[e]one\n[a]two'],
+    ['a blank line after each chord line', 'C\n\none\nG\n\ntwo', '[C]one\n[G]two'],
+    ['a chord above the label', 'C       G\n1. blue door', '[C]blue [G]door'],
+    ['chords in parentheses', '(C)blue (Ami)door (Eva)', '[C]blue [Ami]door (Eva)'],
     ['a misspelled chord', 'C    Gxy  D\nblue door here', '[C]blue [Gxy]door [D]here'],
     ['a chord above a repeat mark', ' C\n[: blue door :]', '[:[C] blue door :]'],
   ])('converts %s', (_name, text, expectedLine) => {
@@ -21,6 +27,9 @@ describe('chords over lyrics', () => {
   it.each([
     ['C   G/B  Am', '[C] [G/B] [Am]'],
     ['| C /// | G |', '[| C /// | G |]'],
+    ['G - D - Em', '[G - D - Em]'],
+    ['G, D, Em', '[G] [D] [Em]'],
+    ['G D 4 x', '[G] [D] [4 x]'],
     ['G % D %', '[G % D %]'],
     ['[: C G :]', '[: [C] [G] :]'],
   ])('brackets %s when no lyrics follow', (text, expectedLine) => {
@@ -75,5 +84,17 @@ describe('text encodings', () => {
     ['double line spacing', text.replaceAll('\n', '\n\n')],
   ])('accepts %s', (_name, variant) => {
     expect(importBody(variant)).toBe('{section: Verse 1}\n[C]žltá čí [G]ruža\n[D]kvitne');
+  });
+});
+
+describe('a body with section tags', () => {
+  it('gets its chord lines converted', () => {
+    expect(importBody('{section: A}\nC    G\nblue door')).toBe('{section: A}\n[C]blue [G]door');
+  });
+
+  it('keeps a lone word that looks like a chord', () => {
+    const body = '{section: A}\nAm\nI yours';
+
+    expect(importBody(body)).toBe(body);
   });
 });

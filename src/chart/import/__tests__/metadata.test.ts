@@ -8,6 +8,7 @@ it.each([
   'Title: Blue Door\nArtist: Eva Lind\nKey: [G]\nTempo: 72 BPM\nTime: 3/4\n',
   'Názov: Blue Door\nAutor: Eva Lind\nTónina: G dur\nBPM: 72\nTakt: 3/4',
   'Blue Door\nEva Lind\nKey: G\nTempo: 72\nTime: 3/4\n',
+  'Blue Door\nWords and Music by Eva Lind\nKey - G | Tempo - 72 | Time - 3/4\n',
 ])('reads the fields of %j', header => {
   expect(importSong(`${header}\n[C]blue door`)).toEqual({
     title: 'Blue Door',

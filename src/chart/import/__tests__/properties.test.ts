@@ -50,12 +50,16 @@ it('is idempotent', () => {
   fc.assert(property, PARAMETERS);
 });
 
-it('keeps every lyric line', () => {
+it('keeps every lyric line in the body or the title', () => {
   const property = fc.property(chartLines, lines => {
     const uniqueLyrics = lines.map(({ lyrics }, index) => lyrics && `${lyrics} ${index}`);
     const text = lines.map(({ prefix }, index) => prefix + uniqueLyrics[index]).join('\n');
 
-    const importedLyrics = Array.from(new Set(getLyricLines(importBody(text))));
+    const { title, body } = importSong(text);
+    const inferredTitle = title === 'Door' ? undefined : title;
+    const importedLyrics = Array.from(new Set([inferredTitle, ...getLyricLines(body)])).filter(
+      Boolean,
+    );
 
     expect(importedLyrics).toEqual(uniqueLyrics.filter(Boolean));
   });

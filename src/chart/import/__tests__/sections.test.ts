@@ -31,12 +31,34 @@ describe('labels', () => {
     ['2. sloka', 'Sloka 2'],
     ['[Pre-Chorus]', 'Pre-Chorus'],
     ['pre chorus 2:', 'Pre chorus 2'],
+    ['Verse II', 'Verse 2'],
+    ['V3', 'Verse 3'],
+    ['CH:', 'Chorus'],
+    ['Chorus 1A', 'Chorus 1A'],
+    ['[Hook]', 'Hook'],
     ['(Bridge)', 'Bridge'],
     ['Final Chorus:', 'Final Chorus'],
     ['[Guitar Solo]', 'Guitar Solo'],
     ['{c: Chorus}', 'Chorus'],
   ])('reads the word label %s', (label, expectedName) => {
     expect(importBody(`${label}\n[G]door`)).toBe(`{section: ${expectedName}}\n[G]door`);
+  });
+
+  it('keeps a playing note beside a label as a comment', () => {
+    expect(importBody('Bridge (softly)\none')).toBe('{section: Bridge}\n{comment: softly}\none');
+  });
+
+  it.each(['Repeat Chorus 2x', '(Opakovať refrén 2x)', '2x Ref.'])(
+    'copies the chorus for %s',
+    line => {
+      expect(importBody(`R: sing\n\n${line}`)).toMatch(/\}\n\{comment: 2x\}\nsing$/);
+    },
+  );
+
+  it('does not count tablature as a verse', () => {
+    expect(importBody('e|--0--|\n\none')).toBe(
+      '{section: Intro}\ne|--0--|\n\n{section: Verse 1}\none',
+    );
   });
 
   it('keeps the chords of an intro out of the lyrics below it', () => {

@@ -10,6 +10,9 @@ describe('notation', () => {
     ['Dmi B A7', 'german'],
     ['E A B', 'english'],
     ['F# B C# D#m', 'english'],
+    ['D G A B Em', 'english'],
+    ['F# B D#m/A# C# G#m A#m', 'english'],
+    ['C G/B Am A2 G F /B', 'english'],
     ['C G/B Am', 'english'],
     ['C C/B Am F G', 'english'],
   ] as const)('reads %s as %s against the default', (chords, expectedNotation) => {
@@ -39,6 +42,13 @@ describe('key', () => {
     ['no chords here', 'C'],
   ])('suggests a key for %s', (text, expectedKey) => {
     expect(importSong(text).key).toBe(expectedKey);
+  });
+
+  it.each([
+    ['řeka', 'Am'],
+    ['river', 'C'],
+  ])('weighs a minor first chord by the language of %s', (word, expectedKey) => {
+    expect(importSong(`[Am]${word} [F] [C] [G]`).key).toBe(expectedKey);
   });
 
   it('converts a stated key to its English name', () => {

@@ -36,6 +36,12 @@ describe('convertPaste', () => {
     expect(values).toMatchObject({ title: 'Mine', author: 'Eva' });
   });
 
+  it('keeps a first line that the filled title field cannot take', () => {
+    const values = pasteAtEnd({ ...NEW_SONG, title: 'Mine' }, 'Blue Door\n\n[C]one');
+
+    expect(values.body).toBe('{comment: Blue Door}\n\n{section: Verse 1}\n[C]one');
+  });
+
   it('adds no section inside a section', () => {
     const values = pasteAtEnd({ ...NEW_SONG, body: '{section: A}\none' }, '\nC\ntwo\n\nthree\n');
 
@@ -53,6 +59,15 @@ describe('convertForSave', () => {
       key: 'G',
       body: '{section: Verse 1}\n[G]Hello [D]world',
     });
+  });
+
+  it('converts chord lines typed below a section tag', () => {
+    const values = convertForSave(
+      { ...NEW_SONG, body: '{section: A}\nG    D\nblue door' },
+      OPTIONS,
+    );
+
+    expect(values).toMatchObject({ key: 'G', body: '{section: A}\n[G]blue [D]door' });
   });
 
   it("suggests the key in the user's reading of B", () => {
