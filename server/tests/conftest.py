@@ -1,15 +1,27 @@
 import os
+from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlmodel import Session
+from sqlmodel import Session, delete
 
+from dev.server.mail import MemoryMailer
 from dev.server.provisioning import create_temporary_database, migrate_database
 from kvinta.bands.models import MembershipRow, Role
 from kvinta.main import create_app
+from kvinta.rate_limits.models import AttemptRow
 from kvinta.settings import Settings
-from tests.factories import SECRET_KEY, create_band, create_song, create_user_client
+from tests.factories import (
+    SECRET_KEY,
+    create_band,
+    create_invite,
+    create_song,
+    create_user_client,
+    generate_id,
+    parse_reset_code,
+    post_reset_request,
+)
 
 
 @pytest.fixture(scope="session")
@@ -26,9 +38,14 @@ def database_url(server_url):
 
 
 @pytest.fixture(scope="session")
-def app(database_url):
+def mailer():
+    return MemoryMailer()
+
+
+@pytest.fixture(scope="session")
+def app(database_url, mailer):
     return create_app(
-        Settings(database_url=database_url, secret_key=SECRET_KEY, password_hash_rounds=4)
+        Settings(database_url=database_url, secret_key=SECRET_KEY, password_hash_rounds=4), mailer
     )
 
 
@@ -42,6 +59,30 @@ def client(app):
 def session(app):
     with Session(app.state.database.engine) as database_session:
         yield database_session
+
+
+@pytest.fixture(autouse=True)
+def reset_rate_limits(session):
+    session.exec(delete(AttemptRow))
+    session.commit()
+
+
+@pytest.fixture
+def advance_clock(monkeypatch):
+    def patch_clock(module_name, **duration):
+        now = datetime.now(UTC) + timedelta(**duration)
+        monkeypatch.setattr(f"kvinta.{module_name}.get_current_time", lambda: now)
+
+    return patch_clock
+
+
+@pytest.fixture
+def request_reset_code(client, mailer):
+    def request_code(email):
+        post_reset_request(client, email).raise_for_status()
+        return parse_reset_code(mailer.last_mail_by_recipient[email].text)
+
+    return request_code
 
 
 @pytest.fixture
@@ -83,3 +124,25 @@ def member(add_member):
 @pytest.fixture
 def song(admin, band):
     return create_song(admin, band)
+
+
+@pytest.fixture
+def invite(admin, band):
+    return create_invite(admin, band)
+
+
+@pytest.fixture
+def route_variables(band, song, invite, add_member, request_reset_code):
+    user = add_member(Role.MEMBER)
+    return {
+        "$band_id": band["id"],
+        "$song_id": song["id"],
+        "$song_version_id": song["versionId"],
+        "$invite_code": invite["code"],
+        "$user_id": user.id,
+        "$email": user.email,
+        "$refresh_token": user.refresh_token,
+        "$reset_code": request_reset_code(user.email),
+        "$new_id": generate_id(),
+        "$new_email": f"{generate_id()}@example.com",
+    }

@@ -1,9 +1,11 @@
+import re
 from datetime import UTC, datetime, timedelta
 from functools import cached_property, partialmethod
 from uuid import uuid4
 
 SECRET_KEY = "a-secret-key-that-only-the-tests-use"
 PASSWORD = "correct horse"
+NEW_PASSWORD = "battery staple"
 SECTION = {"id": "verse-1", "name": "Verse", "lineStart": 0, "lineEnd": 2}
 SONG_CONTENT = {
     "title": "Hello",
@@ -97,3 +99,50 @@ def delete_song(user, song, **overrides):
 def list_songs(user, band, since_revision=0):
     response = user.get("/songs", params={"bandId": band["id"], "sinceRevision": since_revision})
     return response.raise_for_status().json()
+
+
+def post_login(client, email, password=PASSWORD):
+    return client.post("/auth/login", json={"email": email, "password": password})
+
+
+def post_refresh(client, token):
+    return client.post("/auth/refresh", json={"refreshToken": token})
+
+
+def post_reset_request(client, email):
+    return client.post("/auth/reset-request", json={"email": email})
+
+
+def post_reset_confirmation(client, email, code, password=NEW_PASSWORD):
+    return client.post(
+        "/auth/reset-confirm", json={"email": email, "code": code, "password": password}
+    )
+
+
+def parse_reset_code(mail_text):
+    return re.search(r"\b\d{8}\b", mail_text)[0]
+
+
+def create_invite(user, band, role="member"):
+    return user.post(f"/bands/{band['id']}/invites", json={"role": role}).raise_for_status().json()
+
+
+def list_invites(user, band):
+    return user.get(f"/bands/{band['id']}/invites").raise_for_status().json()["items"]
+
+
+def post_join(user, code):
+    return user.post("/bands/join", json={"code": code})
+
+
+def patch_role(user, band, target, role):
+    return user.patch(f"/bands/{band['id']}/members/{target.id}", json={"role": role})
+
+
+def delete_member(user, band, target):
+    return user.delete(f"/bands/{band['id']}/members/{target.id}")
+
+
+def get_roles(user, band):
+    members = user.get(f"/bands/{band['id']}/members").raise_for_status().json()["items"]
+    return {member["userId"]: member["role"] for member in members}

@@ -45,3 +45,17 @@ def test_create_with_the_id_of_another_band_grants_no_membership(outsider, band)
 @pytest.mark.parametrize("name", ["", "  ", "a" * 121, "a\0"])
 def test_invalid_name_returns_422(admin, name):
     assert get_error(admin.post("/bands", json={"name": name})) == (422, "validation_failed")
+
+
+def test_rename_is_visible_to_members(admin, band, member):
+    response = admin.patch(f"/bands/{band['id']}", json={"name": " Ranný tím "})
+
+    assert response.json() == band | {"name": "Ranný tím", "memberCount": 2}
+    assert member.get("/bands").json()["items"][0]["name"] == "Ranný tím"
+
+
+@pytest.mark.parametrize(("length", "expected_status_code"), [(0, 422), (120, 200), (121, 422)])
+def test_rename_limits_the_name_length(admin, band, length, expected_status_code):
+    response = admin.patch(f"/bands/{band['id']}", json={"name": "ž" * length})
+
+    assert response.status_code == expected_status_code

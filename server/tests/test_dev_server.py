@@ -4,9 +4,10 @@ import pytest
 from fastapi.testclient import TestClient
 
 from dev.server.app import create_dev_app
+from dev.server.mail import PrintingMailer
 from dev.server.provisioning import create_temporary_database, migrate_database
 from dev.server.seed import SEED_DIRECTORY, seed_database
-from tests.factories import UserClient, list_songs
+from tests.factories import UserClient, list_songs, post_reset_request
 
 ACCOUNTS = json.loads((SEED_DIRECTORY / "accounts.json").read_bytes())
 
@@ -21,7 +22,7 @@ def seeded_url(server_url):
 
 @pytest.fixture(scope="module")
 def dev_client(seeded_url):
-    with TestClient(create_dev_app(seeded_url)) as client:
+    with TestClient(create_dev_app(seeded_url, PrintingMailer())) as client:
         yield client
 
 
@@ -62,3 +63,22 @@ def test_cors_allows_only_localhost(dev_client, origin, is_allowed):
     response = dev_client.get("/health", headers={"Origin": origin})
 
     assert ("Access-Control-Allow-Origin" in response.headers) is is_allowed
+
+
+def test_last_mail_is_printed_and_served(dev_client, capsys):
+    post_reset_request(dev_client, ACCOUNTS[0]["email"])
+
+    mail = dev_client.get("/dev/mail", params={"to": ACCOUNTS[0]["email"].upper()}).json()
+
+    assert mail["subject"] == "Kvinta: your password reset code"
+    assert mail["text"] in capsys.readouterr().out
+
+
+def test_address_without_mail_returns_404(dev_client):
+    assert dev_client.get("/dev/mail", params={"to": "nobody@example.com"}).status_code == 404
+
+
+def test_production_app_serves_no_mail(client, admin):
+    post_reset_request(client, admin.email)
+
+    assert client.get("/dev/mail", params={"to": admin.email}).status_code == 404

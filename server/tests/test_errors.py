@@ -2,6 +2,7 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import event, make_url
 
+from dev.server.mail import MemoryMailer
 from kvinta.body_limit import MAX_REQUEST_BODY_BYTES
 from kvinta.main import create_app
 from kvinta.settings import Settings
@@ -12,7 +13,7 @@ OVERSIZED_BODY = b" " * (MAX_REQUEST_BODY_BYTES + 1)
 
 
 def create_non_raising_client(database_url):
-    app = create_app(Settings(database_url=database_url, secret_key=SECRET_KEY))
+    app = create_app(Settings(database_url=database_url, secret_key=SECRET_KEY), MemoryMailer())
     return TestClient(app, raise_server_exceptions=False)
 
 

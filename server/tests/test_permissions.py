@@ -1,57 +1,83 @@
 import pytest
 
-from tests.factories import SONG_CONTENT, generate_id, get_error
-
-# Fixture names. `client` sends no token.
-CALLERS = ("client", "outsider", "member", "leader", "admin")
-EXPECTED_STATUS_CODES = {
-    "GET /users/me": (401, 200, 200, 200, 200),
-    "PATCH /users/me": (401, 200, 200, 200, 200),
-    "GET /bands": (401, 200, 200, 200, 200),
-    "POST /bands": (401, 201, 201, 201, 201),
-    "GET /songs": (401, 403, 200, 200, 200),
-    "POST /songs": (401, 403, 403, 201, 201),
-    "GET /songs/{id}": (401, 403, 200, 200, 200),
-    "PUT /songs/{id}": (401, 403, 403, 200, 200),
-    "DELETE /songs/{id}": (401, 403, 403, 200, 200),
-}
-PUBLIC_ROUTES = {
-    "GET /health",
-    "POST /auth/signup",
-    "POST /auth/login",
-    "POST /auth/refresh",
-    "POST /auth/logout",
-}
+from tests.factories import create_band, generate_id, get_error, get_roles, list_invites, list_songs
+from tests.routes import CALLERS, ROUTES, build_request, send_request
 
 
-def call_route(caller, route, song):
-    options_by_route = {
-        "PATCH /users/me": {"json": {}},
-        "POST /bands": {"json": {"name": "Band"}},
-        "GET /songs": {"params": {"bandId": song["bandId"]}},
-        "POST /songs": {"json": SONG_CONTENT | {"bandId": song["bandId"]}},
-        "PUT /songs/{id}": {"json": SONG_CONTENT},
-    }
-    method, path = route.split()
-    return caller.request(method, path.format(id=song["id"]), **options_by_route.get(route, {}))
+def read_band_state(admin, band):
+    return (
+        admin.get("/bands").json(),
+        get_roles(admin, band),
+        list_invites(admin, band),
+        list_songs(admin, band),
+    )
 
 
+@pytest.fixture
+def other_band(outsider):
+    """Makes the outsider an admin, which must grant nothing in `band`."""
+    return create_band(outsider)
+
+
+@pytest.mark.usefixtures("other_band")
 @pytest.mark.parametrize("caller_name", CALLERS)
-@pytest.mark.parametrize("route", EXPECTED_STATUS_CODES)
-def test_route_enforces_its_roles(request, song, route, caller_name):
-    response = call_route(request.getfixturevalue(caller_name), route, song)
+@pytest.mark.parametrize("route_name", ROUTES)
+def test_route_enforces_its_roles(request, route_variables, route_name, caller_name):
+    caller = request.getfixturevalue(caller_name)
 
-    assert response.status_code == EXPECTED_STATUS_CODES[route][CALLERS.index(caller_name)]
+    response = send_request(caller, route_name, build_request(route_name, route_variables))
+
+    assert response.status_code == ROUTES[route_name].status_codes[CALLERS.index(caller_name)]
 
 
 def test_table_covers_every_route(app):
-    routes = {
+    route_names = {
         f"{method.upper()} {path}"
         for path, operations in app.openapi()["paths"].items()
         for method in operations
     }
 
-    assert routes == EXPECTED_STATUS_CODES.keys() | PUBLIC_ROUTES
+    assert route_names == ROUTES.keys()
+
+
+@pytest.mark.parametrize(
+    ("route_name", "variable", "foreign_variable", "expected_status_code"),
+    [
+        ("POST /bands", "$new_id", "$band_id", 409),
+        ("POST /songs", "$band_id", "$band_id", 403),
+        ("POST /songs", "$new_id", "$song_id", 409),
+        ("PATCH /bands/{id}/members/{userId}", "$user_id", "$user_id", 404),
+        ("DELETE /bands/{id}/members/{userId}", "$user_id", "$user_id", 204),
+        ("DELETE /bands/{id}/invites/{code}", "$invite_code", "$invite_code", 204),
+    ],
+)
+def test_foreign_id_leaves_its_band_unchanged(
+    admin,
+    band,
+    outsider,
+    other_band,
+    route_variables,
+    route_name,
+    variable,
+    foreign_variable,
+    expected_status_code,
+):
+    expected_state = read_band_state(admin, band)
+    variables = route_variables | {"$band_id": other_band["id"]}
+    variables[variable] = route_variables[foreign_variable]
+
+    response = send_request(outsider, route_name, build_request(route_name, variables))
+
+    assert response.status_code == expected_status_code
+    assert read_band_state(admin, band) == expected_state
+
+
+def test_band_id_in_the_body_does_not_override_the_path(band, outsider, other_band):
+    body = {"role": "admin", "bandId": band["id"]}
+
+    invite = outsider.post(f"/bands/{other_band['id']}/invites", json=body).json()
+
+    assert invite["bandId"] == other_band["id"]
 
 
 def test_unknown_band_returns_403(admin):

@@ -1,7 +1,7 @@
 import pytest
 
 from kvinta.database import build_driver_url
-from kvinta.settings import Settings, load_settings
+from kvinta.settings import Settings, SmtpSettings, load_settings
 from tests.factories import SECRET_KEY
 
 
@@ -47,3 +47,10 @@ def test_database_url_selects_psycopg(monkeypatch, url):
     driver_url = build_driver_url(load_settings(Settings).database_url)
 
     assert (driver_url.drivername, driver_url.database) == ("postgresql+psycopg", "kvinta")
+
+
+def test_smtp_without_tls_is_rejected(monkeypatch):
+    monkeypatch.setenv("SMTP_SECURITY", "none")
+
+    with pytest.raises(SystemExit, match="SMTP_SECURITY is invalid: expected starttls"):
+        load_settings(SmtpSettings)

@@ -2,11 +2,13 @@ import unicodedata
 
 import pytest
 
-from tests.factories import PASSWORD, UserClient, build_signup, create_user_client, get_error
-
-
-def post_login(client, email, password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
+from tests.factories import (
+    UserClient,
+    build_signup,
+    create_user_client,
+    get_error,
+    post_login,
+)
 
 
 def test_login_returns_tokens_of_the_same_user(client, admin):
@@ -54,6 +56,7 @@ def test_password_matches_with_decomposed_accents(client):
     [
         ("email", "eva"),
         ("email", "e\0va@example.com"),
+        ("email", "=?utf-8?q?a=0d=0abcc=3a_b?=@example.com"),
         ("password", "a" * 7),
         ("password", "a" * 129),
         ("displayName", "  "),

@@ -1,28 +1,13 @@
-from datetime import UTC, datetime, timedelta
-
 import pytest
 from jose import jwt
 
-from tests.factories import PASSWORD, SECRET_KEY, get_error
+from tests.factories import PASSWORD, SECRET_KEY, get_error, post_refresh
 
 NOT_AUTHENTICATED = (401, "not_authenticated")
 
 
-def post_refresh(client, token):
-    return client.post("/auth/refresh", json={"refreshToken": token})
-
-
 def post_logout(client, token):
     return client.post("/auth/logout", json={"refreshToken": token})
-
-
-@pytest.fixture
-def set_elapsed_days(monkeypatch):
-    def patch_clock(day_count):
-        now = datetime.now(UTC) + timedelta(days=day_count)
-        monkeypatch.setattr("kvinta.auth.service.get_current_time", lambda: now)
-
-    return patch_clock
 
 
 def test_refresh_returns_a_valid_access_token(client, admin):
@@ -37,16 +22,16 @@ def test_refresh_can_be_repeated_after_a_lost_response(client, admin):
     assert post_refresh(client, admin.refresh_token).json()["refreshToken"] == admin.refresh_token
 
 
-def test_unused_refresh_token_expires(client, admin, set_elapsed_days):
-    set_elapsed_days(181)
+def test_unused_refresh_token_expires(client, admin, advance_clock):
+    advance_clock("auth.service", days=181)
 
     assert get_error(post_refresh(client, admin.refresh_token)) == NOT_AUTHENTICATED
 
 
-def test_refresh_extends_the_expiry(client, admin, set_elapsed_days):
-    set_elapsed_days(179)
+def test_refresh_extends_the_expiry(client, admin, advance_clock):
+    advance_clock("auth.service", days=179)
     post_refresh(client, admin.refresh_token)
-    set_elapsed_days(358)
+    advance_clock("auth.service", days=358)
 
     assert post_refresh(client, admin.refresh_token).status_code == 200
 

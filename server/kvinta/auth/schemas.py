@@ -9,8 +9,16 @@ MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
 MAX_TOKEN_LENGTH = 1_000
 
+
+def reject_encoded_word(email: str) -> str:
+    """Mail software decodes an RFC 2047 encoded word, which can hide a line break."""
+    if "=?" in email:
+        raise ValueError("email contains the encoded-word prefix =?")
+    return email
+
+
 # EmailStr removes surrounding spaces, but converts only the domain to lower case.
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, AfterValidator(str.lower), AfterValidator(reject_encoded_word)]
 NewPassword = Annotated[str, Field(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)]
 
 

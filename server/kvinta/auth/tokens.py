@@ -49,7 +49,7 @@ class TokenCodec:
                 audience=audience,
                 options={"require_aud": True, "require_exp": require_expiry},
             )
-        except JWTError as error:
+        except (JWTError, RecursionError) as error:  # The header can be deeply nested JSON.
             raise NotAuthenticatedError(
                 f"token is invalid or expired for aud={audience}"
             ) from error

@@ -1,0 +1,100 @@
+"""Every route with a valid request. The permission and invalid input tests run on this table."""
+
+import json
+from dataclasses import dataclass, field
+from urllib.parse import quote, urlencode
+
+from tests.factories import NEW_PASSWORD, PASSWORD, SONG_CONTENT, build_signup
+
+# Fixture names, in the order of `Route.status_codes`. `client` sends no token, and `outsider`
+# is the only admin of another band.
+CALLERS = ("client", "outsider", "member", "leader", "admin")
+
+
+@dataclass(frozen=True)
+class Route:
+    """A value that starts with `$` is a key of the `route_variables` fixture."""
+
+    status_codes: tuple
+    path: dict = field(default_factory=dict)
+    query: dict = field(default_factory=dict)
+    body: dict = field(default_factory=dict)
+
+
+BAND_PATH = {"id": "$band_id"}
+MEMBER_PATH = BAND_PATH | {"userId": "$user_id"}
+INVITE_PATH = BAND_PATH | {"code": "$invite_code"}
+SONG_PATH = {"id": "$song_id"}
+ROLE = {"role": "leader"}
+CREDENTIALS = {"email": "$email", "password": PASSWORD}
+REFRESH_TOKEN = {"refreshToken": "$refresh_token"}
+RESET_CONFIRMATION = {"email": "$email", "code": "$reset_code", "password": NEW_PASSWORD}
+PROFILE = {
+    "displayName": "Eva",
+    "language": "sk",
+    "theme": "dark",
+    "textSize": 20,
+    "notation": "german",
+}
+WRITE = {"versionId": "$new_id", "updatedAt": "2026-01-01T00:00:00Z"}
+CHANGE = WRITE | {"baseVersionId": "$song_version_id"}
+SONG = SONG_CONTENT | {"author": "Eva", "bpm": 90, "timeSignature": "3/4", "notation": "german"}
+SONG_QUERY = {"bandId": "$band_id", "sinceRevision": 0}
+NEW_SONG = SONG | WRITE | {"id": "$new_id", "bandId": "$band_id"}
+
+ROUTES = {
+    "GET /health": Route((200, 200, 200, 200, 200)),
+    "POST /auth/signup": Route((201, 201, 201, 201, 201), body=build_signup(email="$new_email")),
+    "POST /auth/login": Route((200, 200, 200, 200, 200), body=CREDENTIALS),
+    "POST /auth/refresh": Route((200, 200, 200, 200, 200), body=REFRESH_TOKEN),
+    "POST /auth/logout": Route((204, 204, 204, 204, 204), body=REFRESH_TOKEN),
+    "POST /auth/reset-request": Route((204, 204, 204, 204, 204), body={"email": "$email"}),
+    "POST /auth/reset-confirm": Route((200, 200, 200, 200, 200), body=RESET_CONFIRMATION),
+    "GET /users/me": Route((401, 200, 200, 200, 200)),
+    "PATCH /users/me": Route((401, 200, 200, 200, 200), body=PROFILE),
+    "DELETE /users/me": Route((401, 409, 204, 204, 409)),
+    "GET /bands": Route((401, 200, 200, 200, 200)),
+    "POST /bands": Route((401, 201, 201, 201, 201), body={"id": "$new_id", "name": "Band"}),
+    "PATCH /bands/{id}": Route((401, 403, 403, 403, 200), BAND_PATH, body={"name": "Band"}),
+    "DELETE /bands/{id}": Route((401, 403, 403, 403, 204), BAND_PATH),
+    "GET /bands/{id}/members": Route((401, 403, 200, 200, 200), BAND_PATH),
+    "PATCH /bands/{id}/members/{userId}": Route((401, 403, 403, 403, 200), MEMBER_PATH, body=ROLE),
+    "DELETE /bands/{id}/members/{userId}": Route((401, 403, 403, 403, 204), MEMBER_PATH),
+    "GET /bands/{id}/invites": Route((401, 403, 403, 403, 200), BAND_PATH),
+    "POST /bands/{id}/invites": Route((401, 403, 403, 403, 201), BAND_PATH, body=ROLE),
+    "DELETE /bands/{id}/invites/{code}": Route((401, 403, 403, 403, 204), INVITE_PATH),
+    "POST /bands/join": Route((401, 200, 409, 409, 409), body={"code": "$invite_code"}),
+    "GET /songs": Route((401, 403, 200, 200, 200), query=SONG_QUERY),
+    "POST /songs": Route((401, 403, 403, 201, 201), body=NEW_SONG),
+    "GET /songs/{id}": Route((401, 403, 200, 200, 200), SONG_PATH),
+    "PUT /songs/{id}": Route((401, 403, 403, 200, 200), SONG_PATH, body=SONG | CHANGE),
+    "DELETE /songs/{id}": Route((401, 403, 403, 200, 200), SONG_PATH, query=CHANGE),
+}
+
+
+def build_request(route_name, variables):
+    def resolve_value(value):
+        return variables[value] if str(value).startswith("$") else value
+
+    return {
+        part: {
+            name: resolve_value(value) for name, value in getattr(ROUTES[route_name], part).items()
+        }
+        for part in ("path", "query", "body")
+    }
+
+
+def send_request(caller, route_name, request):
+    """Encode `request` here, because the HTTP client refuses to send a lone surrogate."""
+    method, path_template = route_name.split()
+    path_values = {
+        name: quote(str(value), safe="", errors="surrogatepass")
+        for name, value in request["path"].items()
+    }
+    query = urlencode(request["query"], errors="surrogatepass")
+    return caller.request(
+        method,
+        f"{path_template.format(**path_values)}?{query}",
+        content=json.dumps(request["body"]) if request["body"] else None,
+        headers={"Content-Type": "application/json"},
+    )
