@@ -1,17 +1,24 @@
+import { tokenizeBracket } from './bracket';
 import type { Chord } from './chord';
 import type { Notation } from './notes';
-import { parseChart } from './parseChart';
+import { BRACKET, parseDirective } from './syntax';
 
 /** Two pitch classes, the lower one first. */
 export type RootChange = [number, number];
 
 /** Every chord of `body`, in order. */
 export function getChords(body: string, notation: Notation): Chord[] {
-  return parseChart(body, notation)
-    .sections.flatMap(section => section.lines)
-    .flatMap(line => (line.type === 'lyrics' ? line.segments : []))
-    .flatMap(segment => segment.tokens)
-    .flatMap(token => (token.type === 'chord' ? [token.chord] : []));
+  const chords: Chord[] = [];
+  for (const line of body.split('\n')) {
+    const brackets = line.match(BRACKET);
+    if (!brackets || parseDirective(line)) continue;
+    for (const token of brackets.flatMap(bracket =>
+      tokenizeBracket(bracket.slice(1, -1), notation),
+    )) {
+      if (token.type === 'chord') chords.push(token.chord);
+    }
+  }
+  return chords;
 }
 
 /** The distinct pairs of roots that follow each other in `body`, in either direction. */

@@ -1,9 +1,12 @@
 import { tokenizeBracket } from '../bracket';
+import { parseChord } from '../chord';
 import { BRACKET } from '../syntax';
 import { REPEAT_COUNT_PATTERN } from './labels';
 
 type ItemType = 'chord' | 'annotation' | 'separator' | 'word';
 
+// No chord, `N.C.` or repeat count starts with these letters.
+const LYRIC_WORD = /^[I-MO-WYZi-wyz]/;
 const NO_CHORD = /^\(?N\.?C\.?\)?$/;
 const ANNOTATION = new RegExp(`^(?:${REPEAT_COUNT_PATTERN}|\\([\\p{L} ]+\\))$`, 'iu');
 const REPEAT_MARK = /^(?:[[/|]:|:[\]/|])$/;
@@ -16,7 +19,8 @@ const BAR_NOTATION = /[|%]| [/–-]+(?: |$)/;
 const WORDS_THAT_PARSE_AS_CHORDS = /^(?:a|am|as|his)$/i;
 
 function getItemType(item: string): ItemType {
-  if (NO_CHORD.test(item)) return 'chord';
+  if (LYRIC_WORD.test(item)) return 'word';
+  if (parseChord(item, 'english') || NO_CHORD.test(item)) return 'chord';
   if (item === '%' || REPEAT_MARK.test(item)) return 'separator';
   const types = tokenizeBracket(item, 'english').map(token => token.type);
   if (types.includes('word')) return ANNOTATION.test(item) ? 'annotation' : 'word';
