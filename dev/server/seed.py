@@ -14,7 +14,7 @@ from kvinta.bands.schemas import BandCreate
 from kvinta.bands.service import create_band
 from kvinta.database import Database
 from kvinta.schemas import ApiSchema
-from kvinta.songs.service import create_song
+from kvinta.songs.service import SongCollection
 from kvinta.users.models import Language, UserRow
 from kvinta.users.service import create_user
 
@@ -70,4 +70,4 @@ def _insert_band(
     for role in (Role.LEADER, Role.MEMBER):
         session.add(MembershipRow(band_id=band.id, user_id=users[role].id, role=role))
     for path in song_paths:
-        create_song(session, users[Role.LEADER].id, read_song_file(path, band.id))
+        SongCollection(session, users[Role.LEADER].id).create_item(read_song_file(path, band.id))

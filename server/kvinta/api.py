@@ -12,6 +12,7 @@ from kvinta.health.router import router as health_router
 from kvinta.invites.router import router as invites_router
 from kvinta.members.router import router as members_router
 from kvinta.password_reset.router import router as password_reset_router
+from kvinta.playlists.router import router as playlists_router
 from kvinta.schemas import ErrorResponse
 from kvinta.songs.router import router as songs_router
 from kvinta.users.router import router as users_router
@@ -25,6 +26,7 @@ ROUTERS = (
     members_router,
     invites_router,
     songs_router,
+    playlists_router,
 )
 
 

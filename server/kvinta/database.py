@@ -6,6 +6,7 @@ from anyio import Semaphore
 from fastapi import Depends, Request
 from fastapi.concurrency import contextmanager_in_threadpool, run_in_threadpool
 from psycopg.errors import UniqueViolation
+from pydantic_core import to_json
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import sessionmaker
@@ -43,6 +44,8 @@ class Database:
             pool_size=pool_size,
             pool_pre_ping=True,
             hide_parameters=True,
+            # Unlike json.dumps, this accepts a UUID inside a JSONB value.
+            json_serializer=to_json,
             connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         )
         self._session_factory = sessionmaker(self.engine, class_=Session, expire_on_commit=False)

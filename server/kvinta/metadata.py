@@ -6,6 +6,7 @@ from kvinta.auth.models import LoginRow
 from kvinta.bands.models import BandRow, MembershipRow
 from kvinta.invites.models import InviteRow
 from kvinta.password_reset.models import ResetCodeRow
+from kvinta.playlists.models import PlaylistRow
 from kvinta.rate_limits.models import AttemptRow
 from kvinta.songs.models import SongRow
 from kvinta.users.models import UserRow
@@ -17,6 +18,7 @@ __all__ = [
     "InviteRow",
     "LoginRow",
     "MembershipRow",
+    "PlaylistRow",
     "ResetCodeRow",
     "SongRow",
     "UserRow",

@@ -1,5 +1,6 @@
 """The base schema and the field types that features share."""
 
+from collections.abc import Hashable, Sequence
 from typing import Annotated
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, StringConstraints
@@ -24,6 +25,11 @@ def reject_nul(text: str) -> str:
     if "\0" in text:
         raise ValueError("text contains the NUL character U+0000")
     return text
+
+
+def reject_duplicate_ids(ids: Sequence[Hashable], field_name: str) -> None:
+    if len(set(ids)) < len(ids):
+        raise ValueError(f"{field_name} contains a duplicate id")
 
 
 ShortText = Annotated[

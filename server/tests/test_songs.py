@@ -4,7 +4,8 @@ from uuid import UUID
 import pytest
 
 from kvinta.songs.models import SongRow
-from kvinta.songs.service import CONTENT_FIELDS, EMPTY_CONTENT
+from kvinta.songs.schemas import SongContent
+from kvinta.songs.service import SongCollection
 from tests.factories import (
     SECTION,
     SONG_CONTENT,
@@ -151,4 +152,4 @@ def test_tombstone_keeps_no_content(admin, song, session):
     delete_song(admin, song)
 
     row = session.get(SongRow, UUID(song["id"]))
-    assert row.model_dump(include=CONTENT_FIELDS) == EMPTY_CONTENT
+    assert row.model_dump(include=SongContent.model_fields.keys()) == SongCollection.empty_content

@@ -6,6 +6,7 @@ from sqlmodel import BigInteger, Field, SQLModel
 
 from kvinta.clock import get_current_time
 from kvinta.columns import create_enum_column
+from kvinta.versioning.models import VersionedRow
 
 
 class Role(StrEnum):
@@ -31,3 +32,7 @@ class MembershipRow(SQLModel, table=True):
     user_id: UUID = Field(primary_key=True, foreign_key="users.id", ondelete="CASCADE", index=True)
     role: Role = Field(sa_column=create_enum_column(Role))
     joined_at: datetime = Field(default_factory=get_current_time)
+
+
+class BandContentRow(VersionedRow):
+    band_id: UUID = Field(foreign_key="bands.id", ondelete="CASCADE")

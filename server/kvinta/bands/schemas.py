@@ -5,6 +5,7 @@ from pydantic import Field
 
 from kvinta.bands.models import Role
 from kvinta.schemas import ApiSchema, Name
+from kvinta.versioning.schemas import CreateRequest
 
 
 class Band(ApiSchema):
@@ -28,3 +29,7 @@ class BandCreate(ApiSchema):
 
 class BandUpdate(ApiSchema):
     name: Name
+
+
+class BandContentCreate(CreateRequest):
+    band_id: UUID

@@ -1,12 +1,12 @@
-from datetime import datetime
 from typing import Annotated, Self
 from uuid import UUID
 
 from pydantic import AfterValidator, Field, NonNegativeInt, StringConstraints, model_validator
 
+from kvinta.bands.schemas import BandContentCreate
 from kvinta.notation import Notation
-from kvinta.schemas import ApiSchema, Name, ShortText, reject_nul
-from kvinta.versioning.schemas import ChangeRequest, CreateRequest, RevisionPage, WriteResult
+from kvinta.schemas import ApiSchema, Name, ShortText, reject_duplicate_ids, reject_nul
+from kvinta.versioning.schemas import ChangeRequest, RevisionPage, VersionedItem, WriteResult
 
 MAX_BODY_LENGTH = 50_000
 MAX_SECTION_ID_LENGTH = 500
@@ -55,21 +55,19 @@ class SongContent(ApiSchema):
 
     @model_validator(mode="after")
     def check_section_ids(self) -> Self:
-        if len({section.id for section in self.sections}) < len(self.sections):
-            raise ValueError("sections contains a duplicate id")
+        reject_duplicate_ids([section.id for section in self.sections], "sections")
         return self
 
 
-class SongCreate(SongContent, CreateRequest):
-    band_id: UUID
+class SongCreate(SongContent, BandContentCreate):
+    pass
 
 
 class SongUpdate(SongContent, ChangeRequest):
     """Replaces the whole content, so an omitted field returns to its default."""
 
 
-class Song(ApiSchema):
-    id: UUID
+class Song(VersionedItem):
     band_id: UUID | None
     title: str
     author: str
@@ -79,10 +77,6 @@ class Song(ApiSchema):
     notation: Notation
     body: str
     sections: list[SongSection]
-    version_id: UUID
-    revision: int
-    updated_at: datetime
-    updated_by: UUID | None
 
 
 class SongPage(RevisionPage[Song]):

@@ -17,6 +17,14 @@ def clamp_timestamp(timestamp: datetime) -> datetime:
     return max(UNIX_EPOCH, min(timestamp, get_current_time())).astimezone(UTC)
 
 
+class VersionedItem(ApiSchema):
+    id: UUID
+    version_id: UUID
+    revision: int
+    updated_at: datetime
+    updated_by: UUID | None
+
+
 class WriteRequest(ApiSchema):
     version_id: UUID = Field(
         default_factory=uuid4, description="New for each write, unchanged when it is repeated."
