@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Band, Song, User } from '../../src/api';
+import type { Band, Playlist, Song, User } from '../../src/api';
 
 export const USER_ID = '00000000-0000-4000-8000-000000000001';
 export const BAND_ID = '00000000-0000-4000-8000-000000000002';
@@ -33,10 +33,20 @@ export function createBand(overrides: Partial<Band> = {}): Band {
   };
 }
 
-export function createSong(overrides: Partial<Song> = {}): Song {
+function createVersionFields(): Omit<Playlist, 'name' | 'date' | 'isTemplate' | 'sections'> {
   return {
     id: createUuid(),
     bandId: BAND_ID,
+    versionId: createUuid(),
+    revision: 1,
+    updatedAt: TIMESTAMP,
+    updatedBy: USER_ID,
+  };
+}
+
+export function createSong(overrides: Partial<Song> = {}): Song {
+  return {
+    ...createVersionFields(),
     title: 'Hello',
     author: '',
     key: 'G',
@@ -45,10 +55,19 @@ export function createSong(overrides: Partial<Song> = {}): Song {
     notation: 'english',
     body: '{section: Verse}\n[G]Hello [D]world',
     sections: [],
-    versionId: createUuid(),
-    revision: 1,
-    updatedAt: TIMESTAMP,
-    updatedBy: USER_ID,
+    ...overrides,
+  };
+}
+
+/** Returns a playlist with one section that holds `songs`. */
+export function createPlaylist(songs: Song[] = [], overrides: Partial<Playlist> = {}): Playlist {
+  const items = songs.map(song => ({ id: createUuid(), songId: song.id, keyOverride: null }));
+  return {
+    ...createVersionFields(),
+    name: 'Sunday evening',
+    date: '2099-01-11',
+    isTemplate: false,
+    sections: [{ id: createUuid(), name: 'Worship', items }],
     ...overrides,
   };
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import type { Band, Role, Song, User } from '../../src/api';
+import type { Band, Playlist, Role, Song, User } from '../../src/api';
 import { App } from '../../src/app/App';
 import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
 import { createBand, createUser } from './factories';
@@ -13,10 +13,17 @@ interface RenderAppOptions {
   role?: Role;
   bands?: Band[];
   songs?: Song[];
+  playlists?: Playlist[];
   routes?: MockHttp['routes'];
   /** Pass the platform of an earlier render to restart the app on the same device. */
   platform?: FakePlatform;
 }
+
+/** Pass as `routes` to start the app without a connection. */
+export const OFFLINE_ROUTES: MockHttp['routes'] = {
+  'GET /users/me': 'networkError',
+  'GET /bands': 'networkError',
+};
 
 function createPageHandler(items: { bandId: string | null }[]): MockHandler {
   return ({ params }) => ({
@@ -39,6 +46,11 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   await flushPromises();
 }
 
+export async function openTab(name: string): Promise<void> {
+  fireEvent.press(screen.getByRole('tab', { name }));
+  await flushPromises();
+}
+
 /** Renders the whole app after its first sync. Writes are unreachable unless `routes` has them. */
 export async function renderApp({
   isSignedIn = true,
@@ -46,6 +58,7 @@ export async function renderApp({
   role = 'admin',
   bands = [createBand({ role })],
   songs = [],
+  playlists = [],
   routes,
   platform = createFakePlatform(),
 }: RenderAppOptions = {}): Promise<{ platform: FakePlatform; http: MockHttp }> {
@@ -53,6 +66,7 @@ export async function renderApp({
     'GET /users/me': { body: createUser(user) },
     'GET /bands': { body: { items: bands } },
     'GET /songs': createPageHandler(songs),
+    'GET /playlists': createPageHandler(playlists),
     ...routes,
   });
   if (isSignedIn) {

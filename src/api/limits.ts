@@ -2,6 +2,8 @@
 export const limits = {
   nameLength: 120,
   bodyLength: 50_000,
+  playlistItemCount: 200,
+  playlistSectionCount: 200,
   minPasswordLength: 8,
   maxPasswordLength: 128,
   minBpm: 30,

@@ -4,6 +4,9 @@ import type { components } from './generated/schema';
 export type Schemas = components['schemas'];
 
 export type Band = Schemas['Band'];
+export type Playlist = Schemas['Playlist'];
+export type PlaylistItem = Schemas['PlaylistItem'];
+export type PlaylistSection = Schemas['PlaylistSection'];
 export type Role = Band['role'];
 export type Song = Schemas['Song'];
 export type User = Schemas['User'];

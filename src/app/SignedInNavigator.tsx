@@ -4,6 +4,10 @@ import { ActiveBandContext } from '../features/bands';
 import { AccountScreen } from '../screens/AccountScreen';
 import { BandAdminScreen } from '../screens/BandAdminScreen';
 import { BandPickerScreen } from '../screens/BandPickerScreen';
+import { DownloadsScreen } from '../screens/DownloadsScreen';
+import { PlaylistEditorScreen } from '../screens/PlaylistEditorScreen';
+import { PlaylistScreen } from '../screens/PlaylistScreen';
+import { PlaylistSongScreen } from '../screens/PlaylistSongScreen';
 import { SongEditorScreen } from '../screens/SongEditorScreen';
 import { SongScreen } from '../screens/SongScreen';
 import { SCREEN_OPTIONS, Stack } from './stack';
@@ -11,6 +15,8 @@ import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 const EDITOR_OPTIONS = { animation: 'slide_from_bottom' } as const;
+// A horizontal swipe turns the page, so it must not also go back.
+const PAGER_OPTIONS = { gestureEnabled: false };
 
 export function SignedInNavigator(): ReactElement {
   const activeBand = useContext(ActiveBandContext);
@@ -25,6 +31,18 @@ export function SignedInNavigator(): ReactElement {
         <Stack.Group navigationKey={activeBand.id}>
           <Stack.Screen name="Account" component={AccountScreen} />
           <Stack.Screen name="BandAdmin" component={BandAdminScreen} />
+          <Stack.Screen name="Downloads" component={DownloadsScreen} />
+          <Stack.Screen name="Playlist" component={PlaylistScreen} />
+          <Stack.Screen
+            name="PlaylistEditor"
+            component={PlaylistEditorScreen}
+            options={EDITOR_OPTIONS}
+          />
+          <Stack.Screen
+            name="PlaylistSong"
+            component={PlaylistSongScreen}
+            options={PAGER_OPTIONS}
+          />
           <Stack.Screen name="Song" component={SongScreen} />
           <Stack.Screen name="SongEditor" component={SongEditorScreen} options={EDITOR_OPTIONS} />
         </Stack.Group>

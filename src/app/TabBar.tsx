@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import ListMusic from 'lucide-react-native/icons/list-music';
 import Music from 'lucide-react-native/icons/music';
 import Settings2 from 'lucide-react-native/icons/settings-2';
 import type { ReactElement } from 'react';
@@ -11,6 +12,7 @@ import { createThemedStyles, layoutStyles, opacities, sizes, spacing } from '../
 
 const TABS = {
   Songs: { icon: Music, labelKey: 'songs.title' },
+  Playlists: { icon: ListMusic, labelKey: 'playlists.title' },
   Settings: { icon: Settings2, labelKey: 'settings.title' },
 } as const;
 

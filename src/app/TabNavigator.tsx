@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 
+import { PlaylistsScreen } from '../screens/PlaylistsScreen';
 import type { TabParamList } from '../screens/routes';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SongsScreen } from '../screens/SongsScreen';
@@ -13,6 +14,7 @@ export function TabNavigator(): ReactElement {
   return (
     <Tabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={props => <TabBar {...props} />}>
       <Tabs.Screen name="Songs" component={SongsScreen} />
+      <Tabs.Screen name="Playlists" component={PlaylistsScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -6,7 +6,9 @@ import { AccountContext } from '../features/auth';
 import { MembersContext } from '../features/bandAdmin';
 import { ActiveBandContext, BandsContext, getActiveBand } from '../features/bands';
 import { ChartPreferencesContext } from '../features/chartView';
+import { DownloadsContext } from '../features/downloads';
 import { DraftsContext } from '../features/editor';
+import { PlaylistsContext } from '../features/playlists';
 import { SongsContext } from '../features/songs';
 import { SyncContext } from '../features/syncStatus';
 import type { UserServices } from './createUserServices';
@@ -28,8 +30,10 @@ export function UserServicesProvider({
     bindContext(ActiveBandContext, activeBand ?? null),
     bindContext(BandsContext, services.bands),
     bindContext(ChartPreferencesContext, services.chartPreferences),
+    bindContext(DownloadsContext, services.downloads),
     bindContext(DraftsContext, services.drafts),
     bindContext(MembersContext, services.members),
+    bindContext(PlaylistsContext, services.playlists),
     bindContext(SongsContext, services.songs),
     bindContext(SyncContext, services.sync),
   ];

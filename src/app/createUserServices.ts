@@ -7,12 +7,14 @@ import {
 import { createMembersService, type MembersService } from '../features/bandAdmin';
 import { type BandsService, createBandsService } from '../features/bands';
 import { type ChartPreferencesService, createChartPreferencesService } from '../features/chartView';
+import { createDownloadsService, type DownloadsService } from '../features/downloads';
 import { createDraftsService, type DraftsService } from '../features/editor';
+import { createPlaylistsService, type PlaylistsService } from '../features/playlists';
 import { createSongsService, type SongsService } from '../features/songs';
 import type { SyncService } from '../features/syncStatus';
 import type { Platform } from '../platform';
 import { createUserStorage } from '../storage';
-import { createBandReplica, createCollection, createSyncScheduler, loadSyncQueue } from '../sync';
+import { createSyncScheduler, loadSyncedContent } from '../sync';
 import { createSyncSteps } from './syncSteps';
 import { startSyncTriggers } from './syncTriggers';
 
@@ -21,8 +23,10 @@ export interface UserServices {
   account: AccountService;
   bands: BandsService;
   chartPreferences: ChartPreferencesService;
+  downloads: DownloadsService;
   drafts: DraftsService;
   members: MembersService;
+  playlists: PlaylistsService;
   songs: SongsService;
   sync: SyncService;
   stop(): Promise<void>;
@@ -44,22 +48,19 @@ export async function createUserServices({
 }: UserServicesOptions): Promise<UserServices> {
   const { fileSystem } = platform;
   const storage = createUserStorage({ fileSystem, userId, onWriteError: onError });
-  const [profile, bands, queue, chartPreferences, drafts] = await Promise.all([
+  const [profile, bands, content, chartPreferences, drafts] = await Promise.all([
     createProfileService(api, storage),
     createBandsService(api, storage),
-    loadSyncQueue(storage.documents),
+    loadSyncedContent(api, storage),
     createChartPreferencesService(storage),
     createDraftsService(storage),
   ]);
+  const { collections, replicas, queue } = content;
+  const downloads = await createDownloadsService(storage.documents, content, onError);
 
-  const replicas = { songs: createBandReplica('songs', api, storage.cache) };
-  const songs = createSongsService({
-    collection: createCollection('songs', replicas.songs, queue),
-    replica: replicas.songs,
-    userId,
-  });
-
-  const scheduler = createSyncScheduler(createSyncSteps({ api, queue, replicas, bands, profile }));
+  const scheduler = createSyncScheduler(
+    createSyncSteps({ api, content, bands, downloads, drafts, profile }),
+  );
   const stopSyncTriggers = startSyncTriggers({ platform, scheduler, queue, bands, profile });
 
   async function stopServices(): Promise<void> {
@@ -83,10 +84,16 @@ export async function createUserServices({
     account: { ...profile, signOut, deleteAccount },
     bands,
     chartPreferences,
+    downloads,
     drafts,
     members: createMembersService(api, bands, userId),
-    songs,
-    sync: { queue, scheduler },
+    playlists: createPlaylistsService({
+      collection: collections.playlists,
+      replica: replicas.playlists,
+      userId,
+    }),
+    songs: createSongsService({ collection: collections.songs, replica: replicas.songs, userId }),
+    sync: { content, scheduler },
     stop: stopServices,
   };
 }

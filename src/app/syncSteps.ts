@@ -1,24 +1,31 @@
-import { type ApiClient, type Band } from '../api';
+import type { ApiClient, Band } from '../api';
 import type { ProfileService } from '../features/auth';
 import { type BandsService, getActiveBand } from '../features/bands';
-import { type BandReplica, type Entities, pushEdits, type SyncQueue, type SyncStep } from '../sync';
+import type { DownloadsService } from '../features/downloads';
+import type { DraftsService } from '../features/editor';
+import { pushEdits, type SyncedContent, type SyncStep } from '../sync';
 
 interface SyncStepsOptions {
   api: ApiClient;
-  queue: SyncQueue;
-  replicas: { songs: BandReplica<Entities['songs']> };
+  content: SyncedContent;
   bands: BandsService;
+  downloads: DownloadsService;
+  drafts: DraftsService;
   profile: ProfileService;
 }
 
 /** Returns what one sync does, in order. */
 export function createSyncSteps({
   api,
-  queue,
-  replicas,
+  content: { queue, replicas },
   bands,
+  downloads,
+  drafts,
   profile,
 }: SyncStepsOptions): SyncStep[] {
+  // Songs come first, so that a playlist does not show a new song as deleted.
+  const bandReplicas = [replicas.songs, replicas.playlists];
+
   function getBandsActiveFirst(): Band[] {
     const state = bands.store.getState();
     const activeBand = getActiveBand(state);
@@ -26,23 +33,30 @@ export function createSyncSteps({
     return activeBand ? [activeBand, ...otherBands] : otherBands;
   }
 
-  async function loadCachedContent(): Promise<void> {
+  async function loadStoredContent(): Promise<void> {
     for (const band of getBandsActiveFirst()) {
-      await replicas.songs.loadFromCache(band.id);
+      for (const replica of bandReplicas) {
+        await replica.loadFromCache(band.id);
+      }
     }
+    await downloads.startMirroring();
   }
 
   async function pullBandContent(): Promise<void> {
     await bands.refreshBands();
     const currentBands = getBandsActiveFirst();
-    await replicas.songs.retainBands(currentBands.map(band => band.id));
+    for (const contentOwner of [...bandReplicas, drafts]) {
+      await contentOwner.retainBands(currentBands.map(band => band.id));
+    }
     for (const band of currentBands) {
-      await replicas.songs.pullChanges(band.id, band.revision);
+      for (const replica of bandReplicas) {
+        await replica.pullChanges(band.id, band.revision);
+      }
     }
   }
 
   return [
-    loadCachedContent,
+    loadStoredContent,
     () => pushEdits(api, queue, replicas),
     pullBandContent,
     profile.syncProfile,

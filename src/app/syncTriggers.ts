@@ -36,7 +36,8 @@ export function startSyncTriggers({
 
   const unsubscribeFunctions = [
     platform.appLifecycle.subscribe(requestSyncIf),
-    platform.networkStatus.subscribe(requestSyncIf),
+    // After a disconnection the sync fails at once, which shows the offline state.
+    platform.networkStatus.subscribe(requestSync),
     queue.store.subscribe((state, previousState) =>
       requestSyncIf(countSendableEdits(state) > countSendableEdits(previousState)),
     ),

@@ -2,6 +2,7 @@ export { tokenizeBracket, type BracketToken } from './bracket';
 export { MAX_CAPO_FRET, suggestCapo } from './capo';
 export { parseChord, type Chord } from './chord';
 export * from './display';
+export * from './exportChart';
 export * from './import';
 export {
   formatKey,

@@ -3,8 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button, EmptyState, Screen, ScreenTitle, TextButton } from '../components';
-import { useAccountService } from '../features/auth';
+import { Button, EmptyState, Screen, ScreenTitle } from '../components';
 import {
   BandList,
   CreateBandSheet,
@@ -12,6 +11,7 @@ import {
   useBands,
   useBandsService,
 } from '../features/bands';
+import { SignOutButton, SyncBanner } from '../features/pendingChanges';
 import { DeleteAccountButton } from '../features/settings';
 import { SyncPlaceholder } from '../features/syncStatus';
 import { sizes, spacing } from '../theme';
@@ -20,7 +20,6 @@ export function BandPickerScreen(): ReactElement {
   const { t } = useTranslation();
   const bands = useBands();
   const { selectBand } = useBandsService();
-  const { signOut } = useAccountService();
   const [openSheet, setOpenSheet] = useState<'create' | 'join' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
   const actions = (
@@ -36,6 +35,7 @@ export function BandPickerScreen(): ReactElement {
 
   return (
     <Screen>
+      {bands !== null && <SyncBanner />}
       {bands?.length === 0 ? (
         <EmptyState icon={Users} title={t('bands.emptyTitle')} message={t('bands.emptyMessage')}>
           {actions}
@@ -56,7 +56,7 @@ export function BandPickerScreen(): ReactElement {
         </View>
       )}
       <View style={styles.accountActions}>
-        <TextButton variant="link" label={t('auth.signOut')} onPress={signOut} />
+        <SignOutButton variant="link" />
         {bands?.length === 0 && <DeleteAccountButton />}
       </View>
       <CreateBandSheet isOpen={openSheet === 'create'} onClose={closeSheet} />

@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Button, SettingsLinkRow } from '../components';
-import { useAccountService, useUser } from '../features/auth';
+import { SettingsLinkRow } from '../components';
+import { useUser } from '../features/auth';
 import { useActiveBand } from '../features/bands';
+import { useDownloadCount } from '../features/downloads';
+import { SignOutButton } from '../features/pendingChanges';
 import { DisplaySettings } from '../features/settings';
 import { sizes, spacing } from '../theme';
 import { TabScreenLayout } from './TabScreenLayout';
@@ -15,7 +17,7 @@ export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const band = useActiveBand();
   const displayName = useUser(user => user.displayName);
-  const { signOut } = useAccountService();
+  const downloadCount = useDownloadCount();
 
   return (
     <TabScreenLayout title={t('settings.title')}>
@@ -34,7 +36,15 @@ export function SettingsScreen(): ReactElement {
           />
         </View>
         <DisplaySettings />
-        <Button variant="outlined" label={t('auth.signOut')} onPress={signOut} />
+        <View>
+          <SettingsLinkRow
+            label={t('downloads.settingsLabel')}
+            value={t('downloads.title')}
+            detail={String(downloadCount)}
+            onPress={() => navigation.navigate('Downloads')}
+          />
+        </View>
+        <SignOutButton variant="outlined" />
       </ScrollView>
     </TabScreenLayout>
   );

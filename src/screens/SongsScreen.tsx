@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, SearchField } from '../components';
 import { useActiveBand, useCanEdit } from '../features/bands';
+import { SyncBanner } from '../features/pendingChanges';
 import { BandSongList } from '../features/songs';
 import { sizes, spacing } from '../theme';
 import { TabScreenLayout } from './TabScreenLayout';
@@ -39,6 +40,7 @@ export function SongsScreen(): ReactElement {
           onChangeText={setQuery}
         />
       </View>
+      <SyncBanner />
       <BandSongList
         key={band.id}
         bandId={band.id}

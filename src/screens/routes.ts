@@ -2,6 +2,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
   Songs: undefined;
+  Playlists: undefined;
   Settings: undefined;
 };
 
@@ -12,6 +13,11 @@ export type RootStackParamList = {
   Tabs: undefined;
   Account: undefined;
   BandAdmin: undefined;
+  Downloads: undefined;
+  Playlist: { playlistId: string };
+  /** Creates a playlist if `playlistId` is absent, as a copy of `templateId` if that is given. */
+  PlaylistEditor: { playlistId?: string; templateId?: string };
+  PlaylistSong: { playlistId: string; itemId: string };
   Song: { songId: string };
   /** Creates a song in the active band if `songId` is absent. */
   SongEditor: { songId?: string };

@@ -1,2 +1,3 @@
 export * from './documentStore';
+export * from './durableStore';
 export * from './userStorage';

@@ -5,7 +5,7 @@ import type { DocumentStore } from '../storage';
 import { createShardedCache, type ShardedCache, type Snapshot } from './shardedCache';
 import type { Entities, ItemsState, Replica } from './types';
 
-type BandEntityType = 'songs';
+type BandEntityType = 'songs' | 'playlists';
 
 export interface BandReplicaState<Item> extends ItemsState<Item> {
   /** The bands whose content has been read from the cache or the server. */
@@ -16,6 +16,8 @@ export interface BandReplicaState<Item> extends ItemsState<Item> {
 export interface BandReplica<Item> extends Replica<Item> {
   store: StoreApi<BandReplicaState<Item>>;
   loadFromCache(bandId: string): Promise<void>;
+  /** Adds copies kept outside the cache, unless the cache knows of a later change to them. */
+  restoreItems(items: readonly Item[]): Promise<void>;
   /** Sends no request if the replica already has `serverRevision`. */
   pullChanges(bandId: string, serverRevision: number): Promise<void>;
   /** Removes the content of every other band from memory and disk. */
@@ -128,6 +130,17 @@ export function createBandReplica<Type extends BandEntityType>(
     await partition.cache.write(partition);
   }
 
+  async function restoreItems(items: readonly Item[]): Promise<void> {
+    for (const item of items) {
+      const partition = await getPartition(item.bandId as string);
+      const knownRevision = partition.items.get(item.id)?.revision ?? partition.revision;
+      if (item.revision > knownRevision) {
+        setItem(partition, item.id, item);
+      }
+    }
+    publishState();
+  }
+
   async function retainBands(bandIds: readonly string[]): Promise<void> {
     const knownBandIds = new Set([
       ...partitions.keys(),
@@ -147,6 +160,7 @@ export function createBandReplica<Type extends BandEntityType>(
     },
     pullChanges,
     applyWriteResult,
+    restoreItems,
     retainBands,
   };
 }

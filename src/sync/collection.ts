@@ -21,21 +21,21 @@ export function createCollection<Type extends EntityType>(
 ): Collection<Entities[Type]> {
   type Item = Entities[Type];
 
-  const hasEntityType = (edit: PendingEdit): edit is PendingEdit<Type> =>
-    edit.entityType === entityType;
+  const isApplicable = (edit: PendingEdit): edit is PendingEdit<Type> =>
+    edit.entityType === entityType && edit.rejectionCode === null;
 
   function computeState(): ItemsState<Item> {
     const serverItems = replica.store.getState().items;
-    const edits = queue.store.getState().edits.filter(hasEntityType);
+    const edits = queue.store.getState().edits.filter(isApplicable);
     if (edits.length === 0) {
       return { items: serverItems };
     }
     const items = new Map(serverItems);
-    for (const { entity, isDeletion, rejectionCode } of edits) {
-      if (!isDeletion) {
-        items.set(entity.id, entity);
-      } else if (rejectionCode === null) {
+    for (const { entity, isDeletion } of edits) {
+      if (isDeletion) {
         items.delete(entity.id);
+      } else {
+        items.set(entity.id, entity);
       }
     }
     return { items };

@@ -8,6 +8,13 @@ export function removeEdit(edits: PendingEdit[], removedEdit: PendingEdit): Pend
   return edits.filter(edit => edit.entity.versionId !== removedEdit.entity.versionId);
 }
 
+export function findSuccessor(
+  edits: PendingEdit[],
+  { entity }: PendingEdit,
+): PendingEdit | undefined {
+  return edits.find(edit => edit.baseVersionId === entity.versionId);
+}
+
 export function appendEdit(edits: PendingEdit[], newEdit: PendingEdit): PendingEdit[] {
   const rejectedEdit = edits.find(
     edit => edit.rejectionCode !== null && edit.entity.versionId === newEdit.baseVersionId,
@@ -19,13 +26,13 @@ export function appendEdit(edits: PendingEdit[], newEdit: PendingEdit): PendingE
   return [...removeEdit(edits, rejectedEdit), rebasedEdit];
 }
 
-export function rejectEdit(
+export function setRejection(
   edits: PendingEdit[],
   rejectedEdit: PendingEdit,
-  rejectionCode: AppErrorCode,
+  rejectionCode: AppErrorCode | null,
 ): PendingEdit[] {
   const { versionId } = rejectedEdit.entity;
-  const successor = edits.find(edit => edit.baseVersionId === versionId);
+  const successor = findSuccessor(edits, rejectedEdit);
   if (successor) {
     return removeEdit(edits, rejectedEdit).map(edit =>
       edit === successor ? { ...edit, baseVersionId: rejectedEdit.baseVersionId } : edit,

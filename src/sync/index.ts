@@ -1,6 +1,7 @@
 export * from './bandReplica';
 export * from './collection';
 export * from './pushEdits';
+export * from './syncedContent';
 export * from './syncQueue';
 export * from './syncScheduler';
 export type * from './types';

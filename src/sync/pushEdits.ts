@@ -28,7 +28,7 @@ async function handleSendFailure(
   error: unknown,
 ): Promise<void> {
   if (edit.isDeletion && hasErrorCode(error, 'not_found')) {
-    return queue.completeEdit(edit);
+    return queue.completeEdit(edit, null);
   }
   if (error instanceof ApiError && PERMANENT_FAILURE_STATUSES.has(error.status)) {
     return queue.rejectEdit(edit, error.code);
@@ -51,7 +51,7 @@ export async function pushEdits(
       const replica: Replica<Entity> = replicas[edit.entityType];
       // The replica is stored first, so that a kill between the two steps cannot hide the edit.
       await replica.applyWriteResult(edit.entity, result.item);
-      await queue.completeEdit(edit);
+      await queue.completeEdit(edit, result.conflict);
     } catch (error) {
       await handleSendFailure(queue, edit, error);
     }

@@ -1,57 +1,76 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 
 import type { AppErrorCode } from '../i18n';
-import type { DocumentStore } from '../storage';
-import { createTaskQueue } from '../utils/taskQueue';
-import { appendEdit, rejectEdit, removeEdit } from './editList';
-import type { PendingEdit } from './types';
+import { type DocumentStore, loadDurableStore } from '../storage';
+import { appendEdit, findSuccessor, removeEdit, setRejection } from './editList';
+import type { Conflict, ConflictNotice, Entity, PendingEdit } from './types';
 
 export interface SyncQueueState {
+  /** The edits that the server has not accepted, oldest first. */
   edits: PendingEdit[];
+  /** The conflicts that the user has not reviewed. */
+  conflicts: ConflictNotice[];
 }
 
-/** The persisted list of edits that the server has not accepted yet, oldest first. */
 export interface SyncQueue {
   store: StoreApi<SyncQueueState>;
   /** Resolves once the edit is on disk. If it rejects, the queue is unchanged. */
   addEdit(edit: PendingEdit): Promise<void>;
-  completeEdit(edit: PendingEdit): Promise<void>;
+  completeEdit(edit: PendingEdit, conflict: Conflict<Entity> | null): Promise<void>;
   rejectEdit(edit: PendingEdit, code: AppErrorCode): Promise<void>;
+  retryEdit(edit: PendingEdit): Promise<void>;
+  /** Removes a rejected edit, or the conflict notice of a completed one. */
+  dismissEdit(edit: PendingEdit): Promise<void>;
+  /** Removes other people's versions from every other band. The user's own edits stay. */
+  retainBands(bandIds: readonly string[]): Promise<void>;
 }
 
-type StateUpdate = (state: SyncQueueState) => Partial<SyncQueueState>;
+function completeEdit(
+  { edits, conflicts }: SyncQueueState,
+  edit: PendingEdit,
+  conflict: Conflict<Entity> | null,
+): SyncQueueState {
+  // The successor of a losing edit holds its content and will meet the same conflict.
+  const isSuperseded = conflict?.winner === 'stored' && findSuccessor(edits, edit) !== undefined;
+  return {
+    edits: removeEdit(edits, edit),
+    conflicts: conflict && !isSuperseded ? [...conflicts, { ...conflict, edit }] : conflicts,
+  };
+}
 
-const DOCUMENT_NAME = 'syncQueue';
+function dismissEdit({ edits, conflicts }: SyncQueueState, edit: PendingEdit): SyncQueueState {
+  return {
+    edits: removeEdit(edits, edit),
+    conflicts: conflicts.filter(notice => notice.edit.entity.versionId !== edit.entity.versionId),
+  };
+}
+
+function retainBands(state: SyncQueueState, bandIds: readonly string[]): SyncQueueState {
+  const conflicts = state.conflicts.filter(
+    ({ overwritten }) => !overwritten?.bandId || bandIds.includes(overwritten.bandId),
+  );
+  return conflicts.length === state.conflicts.length ? state : { ...state, conflicts };
+}
 
 export async function loadSyncQueue(documents: DocumentStore): Promise<SyncQueue> {
-  const storedState = await documents.read<SyncQueueState>(DOCUMENT_NAME);
-  const store = createStore<SyncQueueState>(() => ({ edits: [], ...storedState }));
-  const enqueueTask = createTaskQueue();
-
-  function applyUpdate(update: StateUpdate, { requiresWrite = true } = {}): Promise<void> {
-    return enqueueTask(async () => {
-      const nextState = { ...store.getState(), ...update(store.getState()) };
-      try {
-        await documents.write(DOCUMENT_NAME, nextState);
-      } catch (error) {
-        if (requiresWrite) {
-          throw error;
-        }
-      }
-      store.setState(nextState);
-    });
-  }
-
-  // A full disk must not stop the queue from draining. If the server's answer is not stored,
-  // the edit is sent again after a restart, and the server treats it as a repeat.
-  const applyServerAnswer = (update: StateUpdate): Promise<void> =>
-    applyUpdate(update, { requiresWrite: false });
+  const initialState: SyncQueueState = { edits: [], conflicts: [] };
+  const { store, commit, commitBestEffort } = await loadDurableStore(
+    documents,
+    'syncQueue',
+    initialState,
+  );
 
   return {
     store,
-    addEdit: edit => applyUpdate(({ edits }) => ({ edits: appendEdit(edits, edit) })),
-    completeEdit: edit => applyServerAnswer(({ edits }) => ({ edits: removeEdit(edits, edit) })),
+    addEdit: edit => commit(({ edits }) => ({ edits: appendEdit(edits, edit) })),
+    retryEdit: edit => commit(({ edits }) => ({ edits: setRejection(edits, edit, null) })),
+    dismissEdit: edit => commit(state => dismissEdit(state, edit)),
+    retainBands: bandIds => commitBestEffort(state => retainBands(state, bandIds)),
+    // A full disk must not stop the queue from draining. If the server's answer is not stored,
+    // the edit is sent again after a restart, and the server repeats its answer.
+    completeEdit: (edit, conflict) =>
+      commitBestEffort(state => completeEdit(state, edit, conflict)),
     rejectEdit: (edit, code) =>
-      applyServerAnswer(({ edits }) => ({ edits: rejectEdit(edits, edit, code) })),
+      commitBestEffort(({ edits }) => ({ edits: setRejection(edits, edit, code) })),
   };
 }

@@ -1,11 +1,12 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Song } from '../api';
+import type { Playlist, Song } from '../api';
 import type { AppErrorCode } from '../i18n';
 
 /** The synced entities. Each key is also the first segment of the entity's API routes. */
 export interface Entities {
   songs: Song;
+  playlists: Playlist;
 }
 
 export type EntityType = keyof Entities;
@@ -18,14 +19,25 @@ export interface PendingEdit<Type extends EntityType = EntityType> {
   /** The version that the user edited, or null if the edit creates the entity. */
   baseVersionId: string | null;
   isDeletion: boolean;
-  /** Set when the server refused the edit permanently. Such an edit is kept but not sent. */
+  /** Set when the server refused the edit permanently. It is then kept only for review. */
   rejectionCode: AppErrorCode | null;
+}
+
+/** The outcome of an edit whose base version was no longer current. */
+export interface Conflict<Item> {
+  winner: 'request' | 'stored';
+  /** The stored version that the request replaced, or null if the stored version won. */
+  overwritten: Item | null;
+}
+
+export interface ConflictNotice extends Conflict<Entity> {
+  edit: PendingEdit;
 }
 
 export interface WriteResult<Item> {
   /** The entity as the server now holds it, or null if it is deleted. */
   item: Item | null;
-  conflict: { winner: 'request' | 'stored'; overwritten: Item | null } | null;
+  conflict: Conflict<Item> | null;
 }
 
 export interface ItemsState<Item> {

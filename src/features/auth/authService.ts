@@ -107,15 +107,22 @@ export function createAuthService({
     store.setState({ session: { api, userId }, hasExpired: false });
   }
 
-  async function signUp(account: Schemas['SignupRequest']): Promise<void> {
+  /**
+   * For a request that sets a password. If an earlier attempt succeeded but its response was
+   * lost, the repeat fails with `repeatErrorCode` and the password already works.
+   */
+  async function startSessionOrSignIn(
+    url: string,
+    data: Schemas['LoginRequest'],
+    repeatErrorCode: Schemas['ErrorCode'],
+  ): Promise<void> {
     try {
-      await startSession('/auth/signup', account);
+      await startSession(url, data);
     } catch (error) {
-      if (!hasErrorCode(error, 'email_taken')) {
+      if (!hasErrorCode(error, repeatErrorCode)) {
         throw error;
       }
-      // An earlier attempt whose response was lost may have created this very account.
-      const { email, password } = account;
+      const { email, password } = data;
       await startSession('/auth/login', { email, password }).catch(() => Promise.reject(error));
     }
   }
@@ -131,10 +138,11 @@ export function createAuthService({
     store,
     restoreSession,
     signIn: credentials => startSession('/auth/login', credentials),
-    signUp,
+    signUp: account => startSessionOrSignIn('/auth/signup', account, 'email_taken'),
     requestPasswordReset: email =>
       sendRequest({ method: 'POST', url: '/auth/reset-request', data: { email } }),
-    confirmPasswordReset: confirmation => startSession('/auth/reset-confirm', confirmation),
+    confirmPasswordReset: confirmation =>
+      startSessionOrSignIn('/auth/reset-confirm', confirmation, 'invalid_reset_code'),
     signOut,
   };
 }

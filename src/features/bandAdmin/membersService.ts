@@ -58,8 +58,10 @@ export function createMembersService(
       await loadDetails(bandId);
     },
     async leaveBand(bandId) {
-      await api.request({ method: 'DELETE', url: `/bands/${bandId}/members/${userId}` });
-      await bands.refreshBands();
+      // The repeat of a request whose response was lost is refused, so a failure refreshes too.
+      await api
+        .request({ method: 'DELETE', url: `/bands/${bandId}/members/${userId}` })
+        .finally(bands.refreshBands);
     },
     async createInvite(bandId, role) {
       await api.request({ method: 'POST', url: `/bands/${bandId}/invites`, data: { role } });

@@ -46,19 +46,11 @@ export async function createBandsService(
     store.setState(state => ({ bands: items, selectedBandId: getActiveBand(state)?.id ?? null }));
   }
 
-  function getOtherBands(bandId: string): Band[] {
-    return store.getState().bands?.filter(band => band.id !== bandId) ?? [];
-  }
-
   /** Sends a request that returns a band, then stores and selects that band. */
   async function saveBand(config: RequestConfig): Promise<void> {
     const band = await api.request<Band>(config);
-    store.setState({ bands: [...getOtherBands(band.id), band], selectedBandId: band.id });
-  }
-
-  async function deleteBand(bandId: string): Promise<void> {
-    await api.request({ method: 'DELETE', url: `/bands/${bandId}` });
-    store.setState({ bands: getOtherBands(bandId) });
+    const otherBands = store.getState().bands?.filter(({ id }) => id !== band.id) ?? [];
+    store.setState({ bands: [...otherBands, band], selectedBandId: band.id });
   }
 
   async function createBand(name: string): Promise<void> {
@@ -75,6 +67,7 @@ export async function createBandsService(
     joinBand: code => saveBand({ method: 'POST', url: '/bands/join', data: { code } }),
     renameBand: (bandId, name) =>
       saveBand({ method: 'PATCH', url: `/bands/${bandId}`, data: { name } }),
-    deleteBand,
+    deleteBand: bandId =>
+      api.request({ method: 'DELETE', url: `/bands/${bandId}` }).finally(refreshBands),
   };
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Song } from '../../api';
 import { ConfirmDialog, IconButton, showToast } from '../../components';
+import { useSongPlaylists } from '../playlists';
 import { useSongsService } from '../songs';
 
 interface DeleteSongButtonProps {
@@ -15,6 +16,12 @@ export function DeleteSongButton({ song, onDeleted }: DeleteSongButtonProps): Re
   const { t } = useTranslation();
   const songs = useSongsService();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const playlistNames = useSongPlaylists(song.id).map(playlist => playlist.name);
+  const sentences = [t('editor.delete.message', { title: song.title })];
+  if (playlistNames.length > 0) {
+    const names = [...new Set(playlistNames)].join(', ');
+    sentences.push(t('editor.delete.usedIn', { count: playlistNames.length, names }));
+  }
 
   async function deleteSong(): Promise<void> {
     await songs.deleteSong(song);
@@ -32,7 +39,7 @@ export function DeleteSongButton({ song, onDeleted }: DeleteSongButtonProps): Re
       <ConfirmDialog
         isDestructive
         title={t('editor.delete.title')}
-        message={t('editor.delete.message', { title: song.title })}
+        message={sentences.join(' ')}
         confirmLabel={t('common.delete')}
         isOpen={isDialogOpen}
         onClose={() => setIsDialogOpen(false)}

@@ -10,6 +10,7 @@ import {
   Screen,
   ScreenHeader,
   useAsyncAction,
+  useDiscardPrompt,
 } from '../../components';
 import { type SongContent, useSongsService } from '../songs';
 import { DeleteSongButton } from './DeleteSongButton';
@@ -17,7 +18,6 @@ import { DetailsSheet } from './DetailsSheet';
 import { EditorFields } from './EditorFields';
 import { DETAILS_TEXT_FIELDS } from './songForm';
 import { useConversion } from './useConversion';
-import { useDiscardPrompt } from './useDiscardPrompt';
 import { useSongForm } from './useSongForm';
 
 interface SongEditorProps {

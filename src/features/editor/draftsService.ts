@@ -13,6 +13,8 @@ export interface DraftsService {
   getDraft(draftId: string): SongDraft | undefined;
   saveDraft(draftId: string, draft: SongDraft): void;
   deleteDraft(draftId: string): void;
+  /** Deletes the drafts of every other band. */
+  retainBands(bandIds: readonly string[]): void;
 }
 
 interface DraftsState {
@@ -27,10 +29,17 @@ export async function createDraftsService(storage: UserStorage): Promise<DraftsS
     if (deletedDraft) store.setState({ drafts });
   }
 
+  function retainBands(bandIds: readonly string[]): void {
+    for (const [draftId, { baseSong }] of Object.entries(store.getState().drafts)) {
+      if (!bandIds.includes(baseSong?.bandId ?? draftId)) deleteDraft(draftId);
+    }
+  }
+
   return {
     getDraft: draftId => store.getState().drafts[draftId],
     saveDraft: (draftId, draft) =>
       store.setState(({ drafts }) => ({ drafts: { ...drafts, [draftId]: draft } })),
     deleteDraft,
+    retainBands,
   };
 }

@@ -1,20 +1,29 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import type { AccessibilityProps } from 'react-native';
 
 import type { Song } from '../../api';
 import { ListRow } from '../../components';
+import { DownloadIndicator } from '../downloads';
 import { HighlightedMatch } from './HighlightedMatch';
 import { KeyLabel } from './KeyLabel';
 import { findSearchMatch } from './search/searchMatch';
 import { SongIcon } from './SongIcon';
 
-interface SongRowProps {
+interface SongRowProps extends AccessibilityProps {
   song: Song;
   /** The search query to highlight. */
   query?: string;
+  /** Shown after the key. */
+  trailing?: ReactNode;
   onPress: () => void;
 }
 
-export function SongRow({ song, query = '', onPress }: SongRowProps): ReactElement {
+export function SongRow({
+  song,
+  query = '',
+  trailing,
+  ...pressableProps
+}: SongRowProps): ReactElement {
   const match = useMemo(() => findSearchMatch(song, query), [query, song]);
   const highlight = match && <HighlightedMatch match={match} />;
   const isTitleMatch = match?.field === 'title';
@@ -23,8 +32,14 @@ export function SongRow({ song, query = '', onPress }: SongRowProps): ReactEleme
       leading={<SongIcon song={song} />}
       title={isTitleMatch ? highlight : song.title}
       subtitle={highlight && !isTitleMatch ? highlight : song.author}
-      trailing={<KeyLabel songKey={song.key} />}
-      onPress={onPress}
+      trailing={
+        <>
+          <DownloadIndicator entityId={song.id} />
+          <KeyLabel songKey={song.key} />
+          {trailing}
+        </>
+      }
+      {...pressableProps}
     />
   );
 }

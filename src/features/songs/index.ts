@@ -3,3 +3,4 @@ export * from './BandSongList';
 export * from './SongIcon';
 export * from './contexts';
 export * from './songsService';
+export * from './KeyLabel';

@@ -1,11 +1,11 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 
-import type { SyncQueue, SyncScheduler } from '../../sync';
+import type { SyncedContent, SyncScheduler } from '../../sync';
 import { useRequiredContext } from '../../utils/useRequiredContext';
 
 export interface SyncService {
-  queue: SyncQueue;
+  content: SyncedContent;
   scheduler: SyncScheduler;
 }
 

@@ -96,3 +96,21 @@ it('removes a band that is not retained from memory and disk', async () => {
   expect(getIds(replica)).toEqual([]);
   expect(fileSystem.listFilePaths()).toEqual([]);
 });
+
+it('restores a downloaded song when the cache is empty', async () => {
+  const replica = createReplica();
+
+  await replica.restoreItems([firstSong]);
+
+  expect(getIds(replica)).toEqual(['a1']);
+});
+
+it('does not restore a song whose deletion the cache has seen', async () => {
+  const replica = createReplica();
+  await replica.pullChanges(BAND_ID, 2);
+  await replica.pullChanges(BAND_ID, 3);
+
+  await replica.restoreItems([firstSong]);
+
+  expect(getIds(replica)).toEqual(['b2']);
+});

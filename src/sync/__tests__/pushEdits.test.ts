@@ -156,3 +156,18 @@ it('drains the queue when the disk is full', async () => {
 
   expect(device.getEdits()).toEqual([]);
 });
+
+it('reports one conflict for several losing edits of a song', async () => {
+  http.routes[UPDATE_ROUTE] = {
+    body: { item: song, conflict: { winner: 'stored', overwritten: null } },
+  };
+  const device = await startDevice();
+  const firstVersion = await device.songs.update({ ...song, title: 'First' });
+  await device.songs.update({ ...firstVersion, title: 'Second' });
+
+  await device.pushEdits();
+
+  expect(device.queue.store.getState().conflicts).toMatchObject([
+    { edit: { entity: { title: 'Second' } } },
+  ]);
+});

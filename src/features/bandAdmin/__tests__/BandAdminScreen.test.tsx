@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { BAND_ID, createBand, createSong, USER_ID } from '../../../../dev/testing/factories';
 import { createErrorResponse } from '../../../../dev/testing/mockHttp';
-import { pressButton, renderApp } from '../../../../dev/testing/renderApp';
+import { openTab, pressButton, renderApp } from '../../../../dev/testing/renderApp';
 
 const BAND_PATH = `/bands/${BAND_ID}`;
 const INVITE = { code: '7KQM42XD', bandId: BAND_ID, role: 'member', expiresAt: '2099-01-01' };
@@ -21,7 +21,7 @@ async function renderBandAdmin({ role = 'admin', routes = {} } = {}) {
       ...routes,
     },
   });
-  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await openTab('Settings');
   await pressButton(/^Band, /);
   return app;
 }

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createSong } from '../../../../dev/testing/factories';
-import { renderApp } from '../../../../dev/testing/renderApp';
+import { OFFLINE_ROUTES, renderApp } from '../../../../dev/testing/renderApp';
 
 it('shows the key in the note names of the user', async () => {
   await renderApp({ songs: [createSong({ key: 'Bm' })], user: { notation: 'german' } });
@@ -22,7 +22,7 @@ it('lists the cached songs after a restart without a connection', async () => {
 
   await renderApp({
     platform,
-    routes: { 'GET /bands': 'networkError', 'GET /users/me': 'networkError' },
+    routes: OFFLINE_ROUTES,
   });
 
   expect(screen.getByText('Cached')).toBeOnTheScreen();

@@ -3,8 +3,11 @@ import bandAdmin from './bandAdmin.json';
 import bands from './bands.json';
 import chartView from './chartView.json';
 import common from './common.json';
+import downloads from './downloads.json';
 import editor from './editor.json';
 import errors from './errors.json';
+import pendingChanges from './pendingChanges.json';
+import playlists from './playlists.json';
 import settings from './settings.json';
 import songs from './songs.json';
 
@@ -14,8 +17,11 @@ export const sk = {
   bands,
   chartView,
   common,
+  downloads,
   editor,
   errors,
+  pendingChanges,
+  playlists,
   settings,
   songs,
 };

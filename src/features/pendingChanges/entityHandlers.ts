@@ -1,0 +1,48 @@
+import { limits, type Playlist } from '../../api';
+import { exportChart } from '../../chart';
+import type { Entities, EntityType, SyncedContent } from '../../sync';
+
+/** What reviewing a change needs to know about one entity type. */
+export interface EntityHandler<Item> {
+  getName(item: Item): string;
+  formatAsText(item: Item, content: SyncedContent): string;
+  createCopy(item: Item, nameSuffix: string, content: SyncedContent): Promise<unknown>;
+}
+
+function appendSuffix(name: string, suffix: string): string {
+  const characters = Array.from(name).slice(0, limits.nameLength - suffix.length - 1);
+  return `${characters.join('')} ${suffix}`;
+}
+
+function formatPlaylist(playlist: Playlist, { collections }: SyncedContent): string {
+  const songs = collections.songs.store.getState().items;
+  const sectionTexts = playlist.sections.map(section => {
+    const itemLines = section.items.flatMap(item => {
+      const song = songs.get(item.songId);
+      return song ? `- ${song.title} (${item.keyOverride ?? song.key})` : [];
+    });
+    return [section.name, ...itemLines].join('\n');
+  });
+  return [`${playlist.name}, ${playlist.date}`, ...sectionTexts].join('\n\n');
+}
+
+const ENTITY_HANDLERS: { [Type in EntityType]: EntityHandler<Entities[Type]> } = {
+  songs: {
+    getName: song => song.title,
+    formatAsText: exportChart,
+    createCopy: (song, suffix, { collections }) =>
+      collections.songs.create({ ...song, title: appendSuffix(song.title, suffix) }),
+  },
+  playlists: {
+    getName: playlist => playlist.name,
+    formatAsText: formatPlaylist,
+    createCopy: (playlist, suffix, { collections }) =>
+      collections.playlists.create({ ...playlist, name: appendSuffix(playlist.name, suffix) }),
+  },
+};
+
+export function getEntityHandler<Type extends EntityType>(
+  entityType: Type,
+): EntityHandler<Entities[Type]> {
+  return ENTITY_HANDLERS[entityType];
+}

@@ -1,0 +1,2 @@
+export * from './SignOutButton';
+export * from './SyncBanner';
