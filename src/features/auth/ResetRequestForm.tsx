@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { AppText, Button, ErrorText, useAsyncAction } from '../../components';
+import { AppText, Button, ErrorText, TextButton, useAsyncAction } from '../../components';
 import { useAuthService } from './contexts';
 import { EmailField } from './EmailField';
 import { formStyles } from './formStyles';
@@ -46,6 +46,11 @@ export function ResetRequestForm({
           label={t('auth.reset.sendCode')}
           isLoading={sendCode.isPending}
           onPress={submitForm}
+        />
+        <TextButton
+          variant="link"
+          label={t('auth.reset.haveCode')}
+          onPress={handleSubmit(({ email }) => onSent(email))}
         />
       </View>
     </View>

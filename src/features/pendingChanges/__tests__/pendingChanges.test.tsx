@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFakePlatform } from '../../../../dev/fakes/createFakePlatform';
 import { createSong } from '../../../../dev/testing/factories';
 import { createErrorResponse } from '../../../../dev/testing/mockHttp';
-import { pressButton, renderApp } from '../../../../dev/testing/renderApp';
+import { openTab, pressButton, renderApp } from '../../../../dev/testing/renderApp';
 import { createTestApi, createTestStorage } from '../../../../dev/testing/testServices';
 import { loadSyncedContent } from '../../../sync';
 
@@ -14,7 +13,8 @@ const UNAUTHORIZED = createErrorResponse(401, 'not_authenticated');
 
 /** Starts the app with a queued edit that renames `song` to "Mine". */
 async function renderWithEdit(updateResponse) {
-  const platform = createFakePlatform();
+  const { platform } = await renderApp({ songs: [song] });
+  screen.unmount();
   const { collections } = await loadSyncedContent(
     createTestApi(),
     createTestStorage(platform.fileSystem),
@@ -73,6 +73,7 @@ describe('a rejected edit', () => {
 
 it('asks before signing out with a pending edit', async () => {
   const { platform } = await renderWithEdit('networkError');
+  await openTab('Settings');
 
   await pressButton('Sign out');
 
