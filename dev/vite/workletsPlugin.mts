@@ -11,7 +11,8 @@ const CACHE_DIRECTORY = path.join(ROOT_DIRECTORY, 'node_modules/.cache/preview-w
 const PLUGIN_VERSION = packageJson.dependencies['react-native-worklets'];
 
 const APP_FILES = `${ROOT_DIRECTORY}/src/**/*.{ts,tsx}`;
-const LIBRARY_FILES = /node_modules\/react-native-(gesture-handler|keyboard-controller)\/.*\.js$/;
+const LIBRARY_FILES =
+  /node_modules\/react-native-(gesture-handler|keyboard-controller|sortables)\/.*\.js$/;
 // The Babel plugin changes only 'worklet' functions and callbacks of Reanimated and gesture APIs.
 const WORKLET_MARKERS = /worklet|reanimated|react-native-gesture-handler/i;
 

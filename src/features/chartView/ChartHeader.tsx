@@ -12,6 +12,7 @@ import { AnimatedSongIcon } from '../songs';
 interface ChartHeaderProps {
   song: Song;
   options: DisplayOptions;
+  bandKey?: string;
 }
 
 const ICON_SIZE = 64;
@@ -32,7 +33,7 @@ function formatSummary(t: TFunction, { song, options }: ChartHeaderProps): strin
     .join('\u00a0· ');
 }
 
-export function ChartHeader({ song, options }: ChartHeaderProps): ReactElement {
+export function ChartHeader({ song, options, bandKey }: ChartHeaderProps): ReactElement {
   const { t } = useTranslation();
   const shapeKey = formatKey(getShapeKey(options), options.notation);
   return (
@@ -50,6 +51,14 @@ export function ChartHeader({ song, options }: ChartHeaderProps): ReactElement {
         <AppText testID="chartSummary" variant="value" color="textSecondary" style={styles.summary}>
           {formatSummary(t, { song, options })}
         </AppText>
+        {bandKey !== undefined && bandKey !== options.displayKey && (
+          <AppText variant="value" color="accent" style={styles.summary}>
+            {t('chartView.personalKey', {
+              key: formatKey(options.displayKey, options.notation),
+              bandKey: formatKey(bandKey, options.notation),
+            })}
+          </AppText>
+        )}
         {options.capo > 0 && options.mode === 'chords' && (
           <AppText variant="value" color="accent" style={styles.summary}>
             {t('chartView.capoShapes', { fret: options.capo, shapeKey })}

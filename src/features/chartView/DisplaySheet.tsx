@@ -27,6 +27,8 @@ const SPELLINGS = ['byKey', 'sharps', 'flats'] as const;
 export function DisplaySheet({ display, isOpen, onClose }: DisplaySheetProps): ReactElement {
   const { t } = useTranslation();
   const { displayKey, writtenKey, mode, notation, spelling } = display.options;
+  const defaultKey = display.bandKey ?? writtenKey;
+  const resetLabelKey = display.bandKey ? 'chartView.resetToBandKey' : 'chartView.resetKey';
   return (
     <BottomSheet isOpen={isOpen} onClose={onClose} title={t('chartView.display')}>
       <TextSizeRow />
@@ -50,9 +52,9 @@ export function DisplaySheet({ display, isOpen, onClose }: DisplaySheetProps): R
       </View>
       <Button
         variant="outlined"
-        label={t('chartView.resetKey', { key: formatKey(writtenKey, notation) })}
-        isDisabled={displayKey === writtenKey}
-        onPress={() => display.selectKey(writtenKey)}
+        label={t(resetLabelKey, { key: formatKey(defaultKey, notation) })}
+        isDisabled={displayKey === defaultKey}
+        onPress={() => display.selectKey(defaultKey)}
       />
       <AppText variant="caption" color="textSecondary" align="center" style={styles.note}>
         {t('chartView.privateNote')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Song } from '../../api';
 import { Screen, ScreenHeader } from '../../components';
 import { useCanEdit } from '../bands';
+import { DownloadButton } from '../downloads';
 import { ChartHeader } from './ChartHeader';
 import { ChartToolbar } from './ChartToolbar';
 import { ChartView } from './ChartView';
@@ -30,6 +31,7 @@ export function SongView({ song, onBack, onEdit }: SongViewProps): ReactElement 
   return (
     <Screen isFullWidth hasBottomInset={false}>
       <ScreenHeader label={t('songs.title')} onBack={onBack}>
+        <DownloadButton song={song} />
         {canEdit && <SongMenu song={song} options={options} onEdit={onEdit} />}
       </ScreenHeader>
       <ChartView

@@ -13,6 +13,7 @@ export interface SongPreferences {
 export interface ChartPreferences {
   mode: DisplayMode;
   isKeyPickerOpen: boolean;
+  isPlaylistKeyPickerOpen: boolean;
   songsById: Record<string, SongPreferences>;
 }
 
@@ -21,12 +22,14 @@ export interface ChartPreferencesService {
   store: StoreApi<ChartPreferences>;
   setMode: (mode: DisplayMode) => void;
   toggleKeyPicker: () => void;
+  togglePlaylistKeyPicker: () => void;
   setSongPreferences: (songId: string, changes: Partial<SongPreferences>) => void;
 }
 
 const DEFAULT_PREFERENCES: ChartPreferences = {
   mode: 'chords',
   isKeyPickerOpen: true,
+  isPlaylistKeyPickerOpen: false,
   songsById: {},
 };
 const DEFAULT_SONG_PREFERENCES: SongPreferences = { keyChoice: null, capo: 0, spelling: 'byKey' };
@@ -49,6 +52,8 @@ export async function createChartPreferencesService(
     store,
     setMode: mode => store.setState({ mode }),
     toggleKeyPicker: () => store.setState(state => ({ isKeyPickerOpen: !state.isKeyPickerOpen })),
+    togglePlaylistKeyPicker: () =>
+      store.setState(state => ({ isPlaylistKeyPickerOpen: !state.isPlaylistKeyPickerOpen })),
     setSongPreferences,
   };
 }

@@ -2,10 +2,18 @@ export {
   type ChartPreferencesService,
   createChartPreferencesService,
 } from './chartPreferencesService';
-export { ChartPreferencesContext } from './contexts';
+export * from './ChartHeader';
+export * from './ChartToolbar';
+export * from './ChartView';
+export {
+  ChartPreferencesContext,
+  useChartPreferences,
+  useChartPreferencesService,
+} from './contexts';
 export * from './KeyPicker';
 export * from './MissingSongView';
 export * from './SongView';
 export * from './ChartSample';
 export * from './NoteNamesRow';
 export * from './TextSizeRow';
+export * from './useChartDisplay';

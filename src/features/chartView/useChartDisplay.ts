@@ -9,11 +9,14 @@ import { useChartPreferences, useChartPreferencesService, useSongPreferences } f
 /** The source of the displayed key. Each screen decides where the choice is kept. */
 export interface KeySelection {
   displayKey: string;
+  /** The key that a playlist sets for the whole band. */
+  bandKey?: string;
   setDisplayKey: (key: string) => void;
 }
 
 export interface ChartDisplay {
   options: DisplayOptions;
+  bandKey?: string;
   selectKey: (key: string) => void;
   setMode: (mode: DisplayMode) => void;
   setCapo: (fret: number) => void;
@@ -41,6 +44,7 @@ export function useChartDisplay(song: Song, keySelection: KeySelection): ChartDi
 
   return {
     options,
+    bandKey: keySelection.bandKey,
     selectKey,
     setMode: preferences.setMode,
     setCapo: fret => preferences.setSongPreferences(song.id, { capo: fret }),

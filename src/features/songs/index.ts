@@ -4,3 +4,4 @@ export * from './SongIcon';
 export * from './contexts';
 export * from './songsService';
 export * from './KeyLabel';
+export * from './SongPickerSheet';

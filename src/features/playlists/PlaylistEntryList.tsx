@@ -1,0 +1,52 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Playlist, PlaylistSection } from '../../api';
+import { AppText, ListRow, SectionLabel } from '../../components';
+import { usePlaylistEntries } from './contexts';
+import type { PlaylistEntry } from './playlistEntries';
+import { PlaylistEntryRow } from './PlaylistEntryRow';
+
+interface PlaylistEntryListProps {
+  playlist: Playlist;
+  header: ReactElement;
+  onOpenItem: (itemId: string) => void;
+}
+
+export function PlaylistEntryList({
+  playlist,
+  header,
+  onOpenItem,
+}: PlaylistEntryListProps): ReactElement {
+  const { t } = useTranslation();
+  const entries = usePlaylistEntries(playlist);
+  const rows = playlist.sections.flatMap(section => [
+    section,
+    ...entries.filter(entry => entry.section === section),
+  ]);
+
+  function renderRow(row: PlaylistSection | PlaylistEntry): ReactElement {
+    if ('item' in row)
+      return <PlaylistEntryRow entry={row} onPress={() => onOpenItem(row.item.id)} />;
+    return (
+      <>
+        <SectionLabel>{row.name}</SectionLabel>
+        {row.items.length === 0 && (
+          <ListRow title={<AppText color="textTertiary">{t('playlists.noSongs')}</AppText>} />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={row => ('item' in row ? row.item.id : row.id)}
+      getItemType={row => ('item' in row ? 'entry' : 'section')}
+      renderItem={({ item }) => renderRow(item)}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={{ disabled: true }}
+    />
+  );
+}

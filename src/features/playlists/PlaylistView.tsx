@@ -1,0 +1,67 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Playlist } from '../../api';
+import { Button, IconButton, Screen, ScreenHeader, ScreenTitle } from '../../components';
+import { useLanguage } from '../../i18n';
+import { formatCalendarDate, isSameYear } from '../../i18n/dates';
+import { useCanEdit } from '../bands';
+import { DownloadSwitchRow } from '../downloads';
+import { FooterButtons } from './FooterButtons';
+import { countPlaylistItems } from './playlistEntries';
+import { PlaylistEntryList } from './PlaylistEntryList';
+import { PlaylistMenu } from './PlaylistMenu';
+import { useToday } from './useToday';
+
+interface PlaylistViewProps {
+  playlist: Playlist;
+  onBack: () => void;
+  onEdit: () => void;
+  onCopy: () => void;
+  onOpenItem: (itemId: string) => void;
+}
+
+export function PlaylistView({
+  playlist,
+  onBack,
+  onEdit,
+  onCopy,
+  onOpenItem,
+}: PlaylistViewProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const canEdit = useCanEdit(playlist.bandId);
+  const dateFormat = isSameYear(playlist.date, useToday()) ? 'long' : 'longWithYear';
+  const details = [
+    playlist.isTemplate
+      ? t('playlists.template')
+      : formatCalendarDate(playlist.date, language, dateFormat),
+    t('songs.songCount', { count: countPlaylistItems(playlist.sections) }),
+  ];
+  const listHeader = (
+    <>
+      <ScreenTitle title={playlist.name} subtitle={details.join(' · ')} />
+      <DownloadSwitchRow playlist={playlist} />
+    </>
+  );
+
+  return (
+    <Screen>
+      <ScreenHeader label={t('playlists.title')} onBack={onBack}>
+        {canEdit && (
+          <>
+            <IconButton icon={Pencil} label={t('playlists.edit')} onPress={onEdit} />
+            <PlaylistMenu playlist={playlist} onCopy={onCopy} onDeleted={onBack} />
+          </>
+        )}
+      </ScreenHeader>
+      <PlaylistEntryList playlist={playlist} header={listHeader} onOpenItem={onOpenItem} />
+      {canEdit && playlist.isTemplate && (
+        <FooterButtons>
+          <Button label={t('playlists.useTemplate')} onPress={onCopy} />
+        </FooterButtons>
+      )}
+    </Screen>
+  );
+}

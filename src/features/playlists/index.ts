@@ -1,0 +1,12 @@
+export * from './BandPlaylists';
+export * from './contexts';
+export * from './DeletePlaylistDialog';
+export * from './FooterButtons';
+export * from './pager/PagerControlBar';
+export * from './pager/PlaylistPager';
+export { useKeyShiftScope } from './pager/useItemDisplay';
+export * from './playlistEntries';
+export * from './playlistsService';
+export * from './PlaylistView';
+export * from './UnavailablePlaylistView';
+export * from './useToday';

@@ -1,0 +1,31 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+
+interface PagerPageProps extends PropsWithChildren {
+  index: number;
+  isCurrent: boolean;
+  /** The fractional index of the page in view. */
+  scrollIndex: SharedValue<number>;
+}
+
+export function PagerPage({
+  index,
+  isCurrent,
+  scrollIndex,
+  children,
+}: PagerPageProps): ReactElement {
+  // A percentage needs no measurement, so it is also right in the first frame after a rotation.
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: `${(index - scrollIndex.get()) * 100}%` as const }],
+  }));
+  return (
+    <Animated.View
+      testID={isCurrent ? 'currentPage' : 'adjacentPage'}
+      aria-hidden={!isCurrent}
+      style={[StyleSheet.absoluteFill, offsetStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}

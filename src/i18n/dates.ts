@@ -1,0 +1,51 @@
+import type { Language } from './languages';
+
+// A calendar date is a "YYYY-MM-DD" string. It is parsed and formatted in UTC, so that the
+// device's time zone cannot move it to another day.
+
+const DAY_MS = 86_400_000;
+const LOCALES: Record<Language, string> = { sk: 'sk-SK', cs: 'cs-CZ', en: 'en-GB' };
+const DATE_FORMATS = {
+  weekday: { weekday: 'long' },
+  month: { month: 'short' },
+  short: { day: 'numeric', month: 'short' },
+  shortWithYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  longWithYear: { weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' },
+} as const satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+// On Hermes, constructing a formatter is a slow call into the operating system.
+const formatters: Record<string, Intl.DateTimeFormat> = {};
+
+/** Returns the calendar date of `instant` in the device's time zone. */
+export function getCalendarDate(instant: Date): string {
+  const utcMs = Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate());
+  return new Date(utcMs).toISOString().slice(0, 10);
+}
+
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
+}
+
+export function getDayOfMonth(date: string): number {
+  return new Date(date).getUTCDate();
+}
+
+export function isSameYear(leftDate: string, rightDate: string): boolean {
+  return leftDate.slice(0, 4) === rightDate.slice(0, 4);
+}
+
+/** The result starts with a capital letter, which Slovak and Czech day names lack. */
+export function formatCalendarDate(
+  date: string,
+  language: Language,
+  format: keyof typeof DATE_FORMATS,
+): string {
+  const options = { ...DATE_FORMATS[format], timeZone: 'UTC' };
+  const formatter = (formatters[`${language}.${format}`] ??= new Intl.DateTimeFormat(
+    LOCALES[language],
+    options,
+  ));
+  const text = formatter.format(new Date(date));
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
