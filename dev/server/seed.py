@@ -1,18 +1,21 @@
-"""Fills an empty database with the accounts and songs in dev/seed/."""
+"""Fills an empty database with the accounts, songs and playlists in dev/seed/."""
 
 from pathlib import Path
+from uuid import UUID
 
 import anyio
 from pydantic import TypeAdapter
 from sqlmodel import Session, select
 
 from dev.server.app import DEV_PASSWORD_HASH_ROUNDS
+from dev.server.playlist_seed import SeedPlaylist, build_playlist_request
 from dev.server.song_file import read_song_file
 from kvinta.auth.passwords import PasswordHasher
 from kvinta.bands.models import MembershipRow, Role
-from kvinta.bands.schemas import BandCreate
+from kvinta.bands.schemas import Band, BandCreate
 from kvinta.bands.service import create_band
 from kvinta.database import Database
+from kvinta.playlists.service import PlaylistCollection
 from kvinta.schemas import ApiSchema
 from kvinta.songs.service import SongCollection
 from kvinta.users.models import Language, UserRow
@@ -69,5 +72,16 @@ def _insert_band(
     band = create_band(session, users[Role.ADMIN].id, BandCreate(name=name))
     for role in (Role.LEADER, Role.MEMBER):
         session.add(MembershipRow(band_id=band.id, user_id=users[role].id, role=role))
-    for path in song_paths:
-        SongCollection(session, users[Role.LEADER].id).create_item(read_song_file(path, band.id))
+    leader_id = users[Role.LEADER].id
+    songs = SongCollection(session, leader_id)
+    song_ids = {
+        path.stem: songs.create_item(read_song_file(path, band.id)).id for path in song_paths
+    }
+    _insert_playlists(PlaylistCollection(session, leader_id), band, song_ids)
+
+
+def _insert_playlists(playlists: PlaylistCollection, band: Band, song_ids: dict[str, UUID]) -> None:
+    playlists_json = (SEED_DIRECTORY / "playlists.json").read_bytes()
+    playlists_by_band = TypeAdapter(dict[str, list[SeedPlaylist]]).validate_json(playlists_json)
+    for playlist in playlists_by_band[band.name]:
+        playlists.create_item(build_playlist_request(playlist, band.id, song_ids))

@@ -16,6 +16,7 @@ from tests.factories import (
     SECRET_KEY,
     create_band,
     create_invite,
+    create_playlist,
     create_song,
     create_user_client,
     generate_id,
@@ -127,17 +128,24 @@ def song(admin, band):
 
 
 @pytest.fixture
+def playlist(admin, band):
+    return create_playlist(admin, band)
+
+
+@pytest.fixture
 def invite(admin, band):
     return create_invite(admin, band)
 
 
 @pytest.fixture
-def route_variables(band, song, invite, add_member, request_reset_code):
+def route_variables(band, song, playlist, invite, add_member, request_reset_code):
     user = add_member(Role.MEMBER)
     return {
         "$band_id": band["id"],
         "$song_id": song["id"],
         "$song_version_id": song["versionId"],
+        "$playlist_id": playlist["id"],
+        "$playlist_version_id": playlist["versionId"],
         "$invite_code": invite["code"],
         "$user_id": user.id,
         "$email": user.email,

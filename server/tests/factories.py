@@ -13,6 +13,7 @@ SONG_CONTENT = {
     "body": "{section: Verse}\n[G]Hello [D]world",
     "sections": [SECTION],
 }
+PLAYLIST_CONTENT = {"name": "Sunday", "date": "2027-01-10", "sections": []}
 
 
 class UserClient:
@@ -61,8 +62,8 @@ def build_signup(**overrides):
     } | overrides
 
 
-def build_change(song, **overrides):
-    return {"versionId": generate_id(), "baseVersionId": song["versionId"]} | overrides
+def build_change(entity, **overrides):
+    return {"versionId": generate_id(), "baseVersionId": entity["versionId"]} | overrides
 
 
 def create_user_client(client, **overrides):
@@ -99,6 +100,23 @@ def delete_song(user, song, **overrides):
 def list_songs(user, band, since_revision=0):
     response = user.get("/songs", params={"bandId": band["id"], "sinceRevision": since_revision})
     return response.raise_for_status().json()
+
+
+def post_playlist(user, band, **overrides):
+    return user.post("/playlists", json=PLAYLIST_CONTENT | {"bandId": band["id"]} | overrides)
+
+
+def create_playlist(user, band, **overrides):
+    return post_playlist(user, band, **overrides).raise_for_status().json()
+
+
+def put_playlist(user, playlist, **overrides):
+    body = PLAYLIST_CONTENT | build_change(playlist, **overrides)
+    return user.put(f"/playlists/{playlist['id']}", json=body)
+
+
+def list_playlists(user, band):
+    return user.get("/playlists", params={"bandId": band["id"]}).raise_for_status().json()
 
 
 def post_login(client, email, password=PASSWORD):

@@ -4,7 +4,14 @@ import json
 from dataclasses import dataclass, field
 from urllib.parse import quote, urlencode
 
-from tests.factories import NEW_PASSWORD, PASSWORD, SONG_CONTENT, build_signup
+from tests.factories import (
+    NEW_PASSWORD,
+    PASSWORD,
+    PLAYLIST_CONTENT,
+    SONG_CONTENT,
+    build_signup,
+    generate_id,
+)
 
 # Fixture names, in the order of `Route.status_codes`. `client` sends no token, and `outsider`
 # is the only admin of another band.
@@ -25,6 +32,7 @@ BAND_PATH = {"id": "$band_id"}
 MEMBER_PATH = BAND_PATH | {"userId": "$user_id"}
 INVITE_PATH = BAND_PATH | {"code": "$invite_code"}
 SONG_PATH = {"id": "$song_id"}
+PLAYLIST_PATH = {"id": "$playlist_id"}
 ROLE = {"role": "leader"}
 CREDENTIALS = {"email": "$email", "password": PASSWORD}
 REFRESH_TOKEN = {"refreshToken": "$refresh_token"}
@@ -37,10 +45,14 @@ PROFILE = {
     "notation": "german",
 }
 WRITE = {"versionId": "$new_id", "updatedAt": "2026-01-01T00:00:00Z"}
-CHANGE = WRITE | {"baseVersionId": "$song_version_id"}
+SONG_CHANGE = WRITE | {"baseVersionId": "$song_version_id"}
 SONG = SONG_CONTENT | {"author": "Eva", "bpm": 90, "timeSignature": "3/4", "notation": "german"}
-SONG_QUERY = {"bandId": "$band_id", "sinceRevision": 0}
-NEW_SONG = SONG | WRITE | {"id": "$new_id", "bandId": "$band_id"}
+PAGE_QUERY = {"bandId": "$band_id", "sinceRevision": 0}
+CREATION = WRITE | {"id": "$new_id", "bandId": "$band_id"}
+PLAYLIST_ITEM = {"id": generate_id(), "songId": "$song_id", "keyOverride": "A"}
+PLAYLIST_SECTION = {"id": generate_id(), "name": "Opening", "items": [PLAYLIST_ITEM]}
+PLAYLIST = PLAYLIST_CONTENT | {"isTemplate": False, "sections": [PLAYLIST_SECTION]}
+PLAYLIST_CHANGE = WRITE | {"baseVersionId": "$playlist_version_id"}
 
 ROUTES = {
     "GET /health": Route((200, 200, 200, 200, 200)),
@@ -64,24 +76,31 @@ ROUTES = {
     "POST /bands/{id}/invites": Route((401, 403, 403, 403, 201), BAND_PATH, body=ROLE),
     "DELETE /bands/{id}/invites/{code}": Route((401, 403, 403, 403, 204), INVITE_PATH),
     "POST /bands/join": Route((401, 200, 409, 409, 409), body={"code": "$invite_code"}),
-    "GET /songs": Route((401, 403, 200, 200, 200), query=SONG_QUERY),
-    "POST /songs": Route((401, 403, 403, 201, 201), body=NEW_SONG),
+    "GET /songs": Route((401, 403, 200, 200, 200), query=PAGE_QUERY),
+    "POST /songs": Route((401, 403, 403, 201, 201), body=SONG | CREATION),
     "GET /songs/{id}": Route((401, 403, 200, 200, 200), SONG_PATH),
-    "PUT /songs/{id}": Route((401, 403, 403, 200, 200), SONG_PATH, body=SONG | CHANGE),
-    "DELETE /songs/{id}": Route((401, 403, 403, 200, 200), SONG_PATH, query=CHANGE),
+    "PUT /songs/{id}": Route((401, 403, 403, 200, 200), SONG_PATH, body=SONG | SONG_CHANGE),
+    "DELETE /songs/{id}": Route((401, 403, 403, 200, 200), SONG_PATH, query=SONG_CHANGE),
+    "GET /playlists": Route((401, 403, 200, 200, 200), query=PAGE_QUERY),
+    "POST /playlists": Route((401, 403, 403, 201, 201), body=PLAYLIST | CREATION),
+    "GET /playlists/{id}": Route((401, 403, 200, 200, 200), PLAYLIST_PATH),
+    "PUT /playlists/{id}": Route(
+        (401, 403, 403, 200, 200), PLAYLIST_PATH, body=PLAYLIST | PLAYLIST_CHANGE
+    ),
+    "DELETE /playlists/{id}": Route((401, 403, 403, 200, 200), PLAYLIST_PATH, PLAYLIST_CHANGE),
 }
 
 
 def build_request(route_name, variables):
     def resolve_value(value):
+        if isinstance(value, dict):
+            return {name: resolve_value(field_value) for name, field_value in value.items()}
+        if isinstance(value, list):
+            return [resolve_value(item) for item in value]
         return variables[value] if str(value).startswith("$") else value
 
-    return {
-        part: {
-            name: resolve_value(value) for name, value in getattr(ROUTES[route_name], part).items()
-        }
-        for part in ("path", "query", "body")
-    }
+    route = ROUTES[route_name]
+    return resolve_value({"path": route.path, "query": route.query, "body": route.body})
 
 
 def send_request(caller, route_name, request):

@@ -5,7 +5,18 @@ import pytest
 from sqlmodel import select
 
 from kvinta.versioning.models import WriteLogRow
-from tests.factories import delete_song, format_time, generate_id, list_songs, update_song
+from tests.factories import (
+    create_band,
+    create_playlist,
+    create_song,
+    delete_song,
+    format_time,
+    generate_id,
+    list_songs,
+    patch_role,
+    post_song,
+    update_song,
+)
 
 
 @pytest.fixture
@@ -85,6 +96,49 @@ def test_repeated_update_keeps_an_intervening_edit(admin, leader, song):
     intervening_song = update_song(leader, first_song, title="Intervening")["item"]
 
     assert update_song(admin, song, **request) == {"item": intervening_song, "conflict": None}
+
+
+def test_repeated_update_reports_its_conflict_after_a_deletion(admin, leader, song, stored_song):
+    version_id = generate_id()
+    delete_song(leader, update_song(admin, song, versionId=version_id)["item"])
+
+    result = update_song(admin, song, versionId=version_id)
+
+    assert result == {"item": None, "conflict": {"winner": "request", "overwritten": stored_song}}
+
+
+@pytest.mark.usefixtures("stored_song")
+@pytest.mark.parametrize("write_song", [update_song, delete_song])
+def test_repeated_write_reports_its_conflict_after_a_demotion(
+    admin, leader, band, song, write_song
+):
+    version_id = generate_id()
+    first_result = write_song(leader, song, versionId=version_id)
+    patch_role(admin, band, leader, "member").raise_for_status()
+
+    assert write_song(leader, song, versionId=version_id) == first_result
+
+
+def test_repeated_creation_succeeds_after_a_demotion(admin, leader, band):
+    song = create_song(leader, band)
+    patch_role(admin, band, leader, "member").raise_for_status()
+
+    assert create_song(leader, band, id=song["id"], versionId=song["versionId"]) == song
+
+
+def test_log_entry_of_a_playlist_does_not_let_a_member_create_a_song(member, band):
+    playlist = create_playlist(member, create_band(member))
+
+    response = post_song(member, band, id=playlist["id"], versionId=playlist["versionId"])
+
+    assert response.status_code == 403
+
+
+@pytest.mark.parametrize("write_song", [update_song, delete_song])
+def test_log_entry_of_a_playlist_does_not_let_a_member_change_a_song(member, song, write_song):
+    playlist = create_playlist(member, create_band(member), id=song["id"])
+
+    assert write_song(member, song, versionId=playlist["versionId"])["item"] == song
 
 
 def test_delete_without_parameters_applies(admin, song):

@@ -37,7 +37,7 @@ def overwritten_title(admin, band, session):
     return song["title"]
 
 
-@pytest.mark.usefixtures("member", "invite")
+@pytest.mark.usefixtures("member", "invite", "playlist")
 def test_band_deletion_leaves_no_data(admin, band, overwritten_title, session):
     admin.delete(f"/bands/{band['id']}")
 

@@ -1,4 +1,5 @@
 import json
+from datetime import datetime
 
 import pytest
 from fastapi.testclient import TestClient
@@ -7,7 +8,7 @@ from dev.server.app import create_dev_app
 from dev.server.mail import PrintingMailer
 from dev.server.provisioning import create_temporary_database, migrate_database
 from dev.server.seed import SEED_DIRECTORY, seed_database
-from tests.factories import UserClient, list_songs, post_reset_request
+from tests.factories import SONG_CONTENT, UserClient, list_playlists, list_songs, post_reset_request
 
 ACCOUNTS = json.loads((SEED_DIRECTORY / "accounts.json").read_bytes())
 
@@ -46,6 +47,17 @@ def test_first_band_has_every_seed_song(dev_client):
     assert len(songs) == len(list((SEED_DIRECTORY / "songs").iterdir()))
 
 
+@pytest.mark.parametrize("band_index", [0, 1])
+def test_band_has_a_template_and_past_and_upcoming_playlists(dev_client, band_index):
+    user = log_in(dev_client, ACCOUNTS[0])
+
+    playlists = list_playlists(user, user.get("/bands").json()["items"][band_index])["items"]
+
+    dates = [playlist["date"] for playlist in playlists if not playlist["isTemplate"]]
+    assert len(dates) == len(playlists) - 1
+    assert min(dates) < datetime.now().astimezone().date().isoformat() <= max(dates)
+
+
 def test_second_seed_changes_nothing(dev_client, seeded_url):
     user = log_in(dev_client, ACCOUNTS[0])
     expected_bands = user.get("/bands").json()
@@ -82,3 +94,7 @@ def test_production_app_serves_no_mail(client, admin):
     post_reset_request(client, admin.email)
 
     assert client.get("/dev/mail", params={"to": admin.email}).status_code == 404
+
+
+def test_production_app_accepts_no_song_batch(admin, band):
+    assert admin.post(f"/dev/bands/{band['id']}/songs", json=[SONG_CONTENT]).status_code == 404

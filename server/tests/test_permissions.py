@@ -1,6 +1,14 @@
 import pytest
 
-from tests.factories import create_band, generate_id, get_error, get_roles, list_invites, list_songs
+from tests.factories import (
+    create_band,
+    generate_id,
+    get_error,
+    get_roles,
+    list_invites,
+    list_playlists,
+    list_songs,
+)
 from tests.routes import CALLERS, ROUTES, build_request, send_request
 
 
@@ -10,6 +18,7 @@ def read_band_state(admin, band):
         get_roles(admin, band),
         list_invites(admin, band),
         list_songs(admin, band),
+        list_playlists(admin, band),
     )
 
 
@@ -46,6 +55,9 @@ def test_table_covers_every_route(app):
         ("POST /bands", "$new_id", "$band_id", 409),
         ("POST /songs", "$band_id", "$band_id", 403),
         ("POST /songs", "$new_id", "$song_id", 409),
+        ("POST /playlists", "$band_id", "$band_id", 403),
+        ("POST /playlists", "$new_id", "$playlist_id", 409),
+        ("POST /playlists", "$song_id", "$song_id", 422),
         ("PATCH /bands/{id}/members/{userId}", "$user_id", "$user_id", 404),
         ("DELETE /bands/{id}/members/{userId}", "$user_id", "$user_id", 204),
         ("DELETE /bands/{id}/invites/{code}", "$invite_code", "$invite_code", 204),

@@ -1,6 +1,6 @@
 from abc import ABC, abstractmethod
 from collections.abc import Mapping
-from typing import ClassVar, Generic, TypeVar
+from typing import Any, ClassVar, Generic, TypeVar
 from uuid import UUID
 
 from sqlmodel import Session, col
@@ -18,7 +18,11 @@ UpdateT = TypeVar("UpdateT", bound=ChangeRequest)
 
 
 class BandCollection(ABC, Generic[ItemT, CreateT, UpdateT]):
-    """One user's access to one type of band content. Members read it, and editors write it."""
+    """One user's access to one type of band content. Members read it, and editors write it.
+
+    A repeated write changes nothing, so it is answered before the editor role is checked. Its
+    lost response can hold the only copy of an overwritten version.
+    """
 
     model: ClassVar[type[BandContentRow]]
     schema: type[ItemT]
@@ -48,7 +52,10 @@ class BandCollection(ABC, Generic[ItemT, CreateT, UpdateT]):
 
     def create_item(self, request: CreateT) -> ItemT:
         band = self._lock_band(request.band_id)
+        writer = self._create_writer(band)
         stored_row = self._session.get(self.model, request.id)
+        if stored_row is None or writer.find_logged_result(stored_row, request) is None:
+            self._require_editor_role(band)
         if stored_row is not None:
             if stored_row.band_id != band.id:
                 raise IdTakenError(f"id={request.id} belongs to another band")
@@ -57,24 +64,30 @@ class BandCollection(ABC, Generic[ItemT, CreateT, UpdateT]):
 
         self._check_write(band, request)
         row = self.model(id=request.id, band_id=band.id, **self._extract_content(request))
-        return self._create_writer(band).insert_row(row, request)
+        return writer.insert_row(row, request)
 
     def update_item(self, item_id: UUID, request: UpdateT) -> WriteResult[ItemT]:
-        row = self._get_row(item_id)
-        band = self._lock_band(row.band_id)
+        band, row = self._lock_row(item_id)
+        writer = self._create_writer(band)
+        if logged_result := writer.find_logged_result(row, request):
+            return logged_result
+        self._require_editor_role(band)
         self._check_write(band, request)
-        return self._create_writer(band).update_row(row, request, self._extract_content(request))
+        return writer.update_row(row, request, self._extract_content(request))
 
     def delete_item(self, item_id: UUID, request: ChangeRequest) -> WriteResult[ItemT]:
-        row = self._get_row(item_id)
-        band = self._lock_band(row.band_id)
-        return self._create_writer(band).delete_row(row, request, self.empty_content)
+        band, row = self._lock_row(item_id)
+        writer = self._create_writer(band)
+        if logged_result := writer.find_logged_result(row, request):
+            return logged_result
+        self._require_editor_role(band)
+        return writer.delete_row(row, request, self.empty_content)
 
     @abstractmethod
     def _check_write(self, band: BandRow, request: CreateT | UpdateT) -> None:
         """Raise if a creation or an update breaks a rule that depends on the band's other rows."""
 
-    def _extract_content(self, request: WriteRequest) -> dict[str, object]:
+    def _extract_content(self, request: WriteRequest) -> dict[str, Any]:
         return request.model_dump(include=set(self.empty_content))
 
     def _get_row(self, item_id: UUID) -> BandContentRow:
@@ -83,8 +96,18 @@ class BandCollection(ABC, Generic[ItemT, CreateT, UpdateT]):
             raise NotFoundError(f"id={item_id} does not exist")
         return row
 
+    def _lock_row(self, item_id: UUID) -> tuple[BandRow, BandContentRow]:
+        row = self._get_row(item_id)
+        band = self._lock_band(row.band_id)
+        # Another write can commit between the first read and the lock.
+        self._session.refresh(row)
+        return band, row
+
     def _lock_band(self, band_id: UUID) -> BandRow:
-        return lock_band_with_role(self._session, self._user_id, band_id, EDITOR_ROLES)
+        return lock_band_with_role(self._session, self._user_id, band_id, ALL_ROLES)
+
+    def _require_editor_role(self, band: BandRow) -> None:
+        require_band_role(self._session, self._user_id, band.id, EDITOR_ROLES)
 
     def _create_writer(self, band: BandRow) -> VersionedWriter[ItemT]:
         return VersionedWriter(self._session, self._user_id, band, self.schema, band_id=band.id)

@@ -14,7 +14,12 @@ from kvinta.songs.models import SongRow
 class PlaylistCollection(BandCollection[Playlist, PlaylistCreate, PlaylistUpdate]):
     model = PlaylistRow
     schema = Playlist
-    empty_content: ClassVar = {"name": "", "date": date.min, "is_template": False, "sections": []}
+    empty_content: ClassVar[dict[str, object]] = {
+        "name": "",
+        "date": date.min,
+        "is_template": False,
+        "sections": [],
+    }
 
     def _check_write(self, band: BandRow, request: PlaylistCreate | PlaylistUpdate) -> None:
         song_ids = {item.song_id for item in request.list_items()}

@@ -15,7 +15,7 @@ MAX_SONGS_PER_BAND = 20_000
 class SongCollection(BandCollection[Song, SongCreate, SongUpdate]):
     model = SongRow
     schema = Song
-    empty_content: ClassVar = {
+    empty_content: ClassVar[dict[str, object]] = {
         "title": "",
         "author": "",
         "key": "",

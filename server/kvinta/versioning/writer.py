@@ -38,6 +38,15 @@ class VersionedWriter(Generic[ItemT]):
         self._schema = schema
         self._log = WriteLog(session, user_id, band_id)
 
+    def find_logged_result(
+        self, row: VersionedRow, request: WriteRequest
+    ) -> WriteResult[ItemT] | None:
+        """Answer a repeated `request`. Callers update or delete `row` only if this returns None."""
+        entry = self._log.find_entry(row.id, request.version_id)
+        if entry is None:
+            return None
+        return self._build_result(row, self._restore_conflict(entry.conflict))
+
     def insert_row(self, row: VersionedRow, request: WriteRequest) -> ItemT:
         self._stamp_version(row, request)
         insert_unique_row(self._session, row, IdTakenError(f"id={row.id} is already in use"))
@@ -47,7 +56,6 @@ class VersionedWriter(Generic[ItemT]):
     def update_row(
         self, row: VersionedRow, request: ChangeRequest, content: Mapping[str, object]
     ) -> WriteResult[ItemT]:
-        self._reload_row(row)
         reject_tombstone(row)
         return self._apply_change(row, request, content)
 
@@ -55,18 +63,11 @@ class VersionedWriter(Generic[ItemT]):
         self, row: VersionedRow, request: ChangeRequest, empty_content: Mapping[str, object]
     ) -> WriteResult[ItemT]:
         """Turn `row` into a tombstone whose content columns hold `empty_content`."""
-        self._reload_row(row)
         return self._apply_change(row, request, {**empty_content, "is_deleted": True})
-
-    def _reload_row(self, row: VersionedRow) -> None:
-        """Callers read `row` to find its owner, so it can predate the lock on `counter`."""
-        self._session.refresh(row)
 
     def _apply_change(
         self, row: VersionedRow, request: ChangeRequest, values: Mapping[str, object]
     ) -> WriteResult[ItemT]:
-        if entry := self._log.find_entry(row.id, request.version_id):
-            return self._build_result(row, self._restore_conflict(entry.conflict))
         if row.is_deleted or row.version_id == request.version_id:
             return self._build_result(row, None)
 
