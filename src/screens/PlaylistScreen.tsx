@@ -17,7 +17,7 @@ export function PlaylistScreen({ navigation, route }: ScreenProps<'Playlist'>): 
   return (
     <PlaylistView
       playlist={playlist}
-      onBack={navigation.goBack}
+      onBack={navigation.popToTop}
       onEdit={() => navigation.navigate('PlaylistEditor', { playlistId })}
       onCopy={() => navigation.navigate('PlaylistEditor', { templateId: playlistId })}
       onOpenItem={itemId => navigation.navigate('PlaylistSong', { playlistId, itemId })}

@@ -42,7 +42,7 @@ export function DateField({ date, onChange }: MonthCalendarProps): ReactElement 
         <AppText style={styles.value}>{formatCalendarDate(date, language, format)}</AppText>
         <Icon source={Calendar} size={sizes.smallIcon} />
       </Pressable>
-      <BottomSheet title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
+      <BottomSheet layout="rows" title={label} isOpen={isOpen} onClose={() => setIsOpen(false)}>
         <MonthCalendar date={date} onChange={selectDate} />
       </BottomSheet>
     </View>

@@ -1,64 +1,80 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
-import DateTimePicker, { type DatePickerBaseProps } from 'react-native-ui-datepicker';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '../../components';
+import { AppText, IconButton } from '../../components';
 import { useLanguage } from '../../i18n';
-import { getCalendarDate } from '../../i18n/dates';
-import { type Colors, sizes, spacing, textStyles, useColors } from '../../theme';
+import { formatCalendarDate, getMonthStart, listMonthWeeks } from '../../i18n/dates';
+import { layoutStyles } from '../../theme';
+import { useToday } from '../playlists';
+import { CalendarDay } from './CalendarDay';
 
 export interface MonthCalendarProps {
   date: string;
   onChange: (date: string) => void;
 }
 
-const NAVIGATION_ICONS = {
-  IconPrev: <Icon source={ChevronLeft} />,
-  IconNext: <Icon source={ChevronRight} />,
-};
-const MONDAY_INDEX = 1;
+export function MonthCalendar({ date: selectedDate, onChange }: MonthCalendarProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const today = useToday();
+  const [monthStart, setMonthStart] = useState(getMonthStart(selectedDate));
+  const weeks = listMonthWeeks(monthStart);
 
-function createCalendarStyles(colors: Colors): DatePickerBaseProps['styles'] {
-  const label = { ...textStyles.body, color: colors.text };
-  const heading = { ...textStyles.heading, color: colors.text, paddingVertical: spacing.sm };
-  const selected = { backgroundColor: colors.text, borderRadius: sizes.radius };
-  const selectedLabel = { color: colors.background };
-  return {
-    button_prev: { padding: spacing.md },
-    button_next: { padding: spacing.md },
-    month_selector_label: { ...heading, textTransform: 'capitalize' },
-    year_selector_label: heading,
-    weekday_label: { ...textStyles.label, color: colors.textSecondary },
-    day_label: label,
-    month_label: label,
-    year_label: label,
-    today: {
-      borderWidth: sizes.borderWidth,
-      borderColor: colors.borderStrong,
-      borderRadius: sizes.radius,
-    },
-    selected,
-    selected_month: selected,
-    selected_year: selected,
-    selected_label: selectedLabel,
-    selected_month_label: selectedLabel,
-    selected_year_label: selectedLabel,
-  };
-}
-
-export function MonthCalendar({ date, onChange }: MonthCalendarProps): ReactElement {
   return (
-    <DateTimePicker
-      mode="single"
-      date={date}
-      locale={useLanguage()}
-      firstDayOfWeek={MONDAY_INDEX}
-      components={NAVIGATION_ICONS}
-      styles={createCalendarStyles(useColors())}
-      onChange={({ date: localMidnight }) => {
-        if (localMidnight instanceof Date) onChange(getCalendarDate(localMidnight));
-      }}
-    />
+    <View style={styles.calendar}>
+      <View style={styles.row}>
+        <IconButton
+          icon={ChevronLeft}
+          label={t('playlists.editor.previousMonth')}
+          onPress={() => setMonthStart(getMonthStart(monthStart, -1))}
+        />
+        <AppText aria-live="polite" variant="heading" align="center" style={layoutStyles.fill}>
+          {formatCalendarDate(monthStart, language, 'monthWithYear')}
+        </AppText>
+        <IconButton
+          icon={ChevronRight}
+          label={t('playlists.editor.nextMonth')}
+          onPress={() => setMonthStart(getMonthStart(monthStart, 1))}
+        />
+      </View>
+      <View aria-hidden style={[styles.row, styles.weekdays]}>
+        {weeks[0]?.map(date => (
+          <AppText
+            key={date}
+            variant="label"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+            style={layoutStyles.fill}
+          >
+            {formatCalendarDate(date, language, 'shortWeekday')}
+          </AppText>
+        ))}
+      </View>
+      {weeks.map(week => (
+        <View key={week[0]} style={styles.row}>
+          {week.map(date => (
+            <CalendarDay
+              key={date}
+              date={date}
+              isInMonth={getMonthStart(date) === monthStart}
+              isToday={date === today}
+              isSelected={date === selectedDate}
+              onPress={() => onChange(date)}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // Leaves seven 44 pt days on a 320 pt screen.
+  calendar: { paddingHorizontal: 6 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  weekdays: { minHeight: 32 },
+});

@@ -67,6 +67,8 @@ export function SwipePager({ pages, index, onIndexChange }: SwipePagerProps): Re
             index={firstIndex + offset}
             isCurrent={page.key === pageKey}
             scrollIndex={scrollIndex}
+            firstIndex={firstIndex}
+            lastIndex={lastIndex}
           >
             {page}
           </PagerPage>
