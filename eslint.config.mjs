@@ -15,7 +15,7 @@ const LAYERS = [
   ['app'],
   ['screens'],
   ['features'],
-  ['sync'],
+  ['sync', 'realtime'],
   ['api', 'storage', 'components'],
   ['chart', 'platform', 'theme', 'i18n'],
   ['utils'],
@@ -92,6 +92,7 @@ export default defineConfig(
       'no-nested-ternary': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'import-x/no-duplicates': ['error', { 'prefer-inline': true }],
       'import-x/order': [
         'error',
         {
@@ -137,7 +138,7 @@ export default defineConfig(
   },
   restrictImports(['src/**/*.{ts,tsx}'], [LUCIDE_INDEX, DEVICE_LIBRARIES]),
   restrictImports(['src/platform/native/**/*.ts'], [LUCIDE_INDEX]),
-  restrictImports(['src/{api,chart,storage,sync,utils}/**/*.ts'], [DEVICE_LIBRARIES, REACT_NATIVE]),
+  restrictImports(['src/{api,chart,realtime,storage,sync,utils}/**/*.ts'], [DEVICE_LIBRARIES, REACT_NATIVE]),
   {
     // Augmenting a library's types requires interfaces that only extend another.
     files: ['**/*.d.ts'],

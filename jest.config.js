@@ -20,7 +20,7 @@ module.exports = {
     {
       ...sharedOptions,
       displayName: 'node',
-      testMatch: ['<rootDir>/src/{api,chart,storage,sync,utils}/**/*.test.ts'],
+      testMatch: ['<rootDir>/src/{api,chart,realtime,storage,sync,utils}/**/*.test.ts'],
     },
     {
       ...sharedOptions,
@@ -30,7 +30,7 @@ module.exports = {
       setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
       testMatch: ['**/*.test.ts?(x)'],
-      testPathIgnorePatterns: ['<rootDir>/src/(api|chart|storage|sync|utils)/'],
+      testPathIgnorePatterns: ['<rootDir>/src/(api|chart|realtime|storage|sync|utils)/'],
     },
   ],
 };

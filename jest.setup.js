@@ -6,4 +6,10 @@ jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
 
-require('react-native-reanimated').setUpTests();
+const reanimated = require('react-native-reanimated');
+
+reanimated.setUpTests();
+// Without native views, react-native-sortables triggers a warning for every animated ref.
+reanimated.configureReanimatedLogger({ level: reanimated.ReanimatedLogLevel.error });
+
+beforeEach(() => jest.useRealTimers());

@@ -38,7 +38,7 @@ function createPageHandler(items: { bandId: string | null }[]): MockHandler {
 
 /** Lets the pending promises, and the renders that they cause, finish. */
 export async function flushPromises(): Promise<void> {
-  await act(() => new Promise(resolve => setTimeout(resolve, 0)));
+  await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
@@ -62,6 +62,7 @@ export async function renderApp({
   routes,
   platform = createFakePlatform(),
 }: RenderAppOptions = {}): Promise<{ platform: FakePlatform; http: MockHttp }> {
+  jest.useFakeTimers();
   const http = mockHttp({
     'GET /users/me': { body: createUser(user) },
     'GET /bands': { body: { items: bands } },

@@ -2,7 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import type { components } from '../../src/api/generated/schema';
-import { getCalendarDate } from '../../src/i18n/dates';
+import { getCalendarDate } from '../../src/i18n';
 import { type Account, type Band, requestJson, type Song } from './api';
 
 export type Playlist = components['schemas']['Playlist'];

@@ -47,7 +47,10 @@ export async function createUserServices({
   onError,
 }: UserServicesOptions): Promise<UserServices> {
   const { fileSystem } = platform;
-  const storage = createUserStorage({ fileSystem, userId, onWriteError: onError });
+  let isStopped = false;
+  // A response that arrives after the stop finds the storage closed, which is not a failure.
+  const reportError = (error: unknown): void => (isStopped ? undefined : onError(error));
+  const storage = createUserStorage({ fileSystem, userId, onWriteError: reportError });
   const [profile, bands, content, chartPreferences, drafts] = await Promise.all([
     createProfileService(api, storage),
     createBandsService(api, storage),
@@ -56,7 +59,7 @@ export async function createUserServices({
     createDraftsService(storage),
   ]);
   const { collections, replicas, queue } = content;
-  const downloads = await createDownloadsService(storage.documents, content, onError);
+  const downloads = await createDownloadsService(storage.documents, content, reportError);
 
   const scheduler = createSyncScheduler(
     createSyncSteps({ api, content, bands, downloads, drafts, profile }),
@@ -64,6 +67,7 @@ export async function createUserServices({
   const stopSyncTriggers = startSyncTriggers({ platform, scheduler, queue, bands, profile });
 
   async function stopServices(): Promise<void> {
+    isStopped = true;
     stopSyncTriggers();
     scheduler.stop();
     await storage.close();

@@ -1,6 +1,12 @@
 import { parseChord } from './chord';
-import { formatNoteName, getPitchName, spellPitch } from './notes';
-import type { Accidentals, Notation, Note } from './notes';
+import {
+  formatNoteName,
+  getPitchName,
+  spellPitch,
+  type Accidentals,
+  type Notation,
+  type Note,
+} from './notes';
 
 export interface Key {
   /** The stored form, with English note names: `G`, `Bb`, `F#m`. */

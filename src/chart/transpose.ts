@@ -8,8 +8,14 @@ import {
   parseKey,
   transposeKey,
 } from './keys';
-import { formatNoteName, normalizePitch, spellPitch } from './notes';
-import type { Accidentals, Notation, Note } from './notes';
+import {
+  formatNoteName,
+  normalizePitch,
+  spellPitch,
+  type Accidentals,
+  type Notation,
+  type Note,
+} from './notes';
 import { BRACKET, parseDirective } from './syntax';
 
 export type Spelling = 'byKey' | Accidentals;

@@ -8,6 +8,7 @@ export * from './Button';
 export * from './ButtonRow';
 export * from './ConfirmDialog';
 export * from './DestructiveButton';
+export * from './DiscardDialog';
 export * from './EmptyState';
 export * from './ErrorText';
 export * from './FormScrollView';

@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-interface DiscardPrompt {
+export interface DiscardPrompt {
   isOpen: boolean;
   cancelLeaving: () => void;
   confirmLeaving: () => void;

@@ -1,4 +1,5 @@
 export * from './AppError';
 export * from './createI18n';
+export * from './dates';
 export * from './languages';
 export * from './useLanguage';

@@ -14,7 +14,7 @@ export interface DocumentStore {
   delete(name: string): Promise<void>;
   /** Lists the next path segment of the names that start with `name/`. */
   list(name: string): Promise<string[]>;
-  /** Finishes the queued operations and ignores later writes and deletions. */
+  /** Finishes the queued operations and rejects later writes and deletions. */
   close(): Promise<void>;
 }
 
@@ -48,8 +48,11 @@ export function createDocumentStore(fileSystem: FileSystem, rootDirectory: strin
     }
   }
 
-  function enqueueChange(change: () => Promise<void>): Promise<void> {
-    return isClosed ? Promise.resolve() : enqueueTask(change);
+  async function enqueueChange(change: () => Promise<void>): Promise<void> {
+    if (isClosed) {
+      throw new AppError('storage_write_failed', `rootDirectory=${rootDirectory} is closed`);
+    }
+    await enqueueTask(change);
   }
 
   return {

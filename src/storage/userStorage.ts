@@ -14,7 +14,7 @@ export interface UserStorage {
     name: string,
     initialState: State,
   ): Promise<StoreApi<State>>;
-  /** Finishes the pending writes and ignores later ones. */
+  /** Finishes the pending writes and rejects later ones. */
   close(): Promise<void>;
   /** Closes the storage and deletes all of its files. */
   erase(): Promise<void>;

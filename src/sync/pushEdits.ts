@@ -17,9 +17,13 @@ async function sendEdit(api: ApiClient, edit: PendingEdit): Promise<WriteResult<
   }
   if (baseVersionId === null) {
     const item = await api.request<Entity>({ method: 'POST', url: `/${entityType}`, data: entity });
-    return { item, conflict: null };
+    if (item.versionId === entity.versionId) {
+      return { item, conflict: null };
+    }
+    // An earlier request created the entity. The update below is then a repeat or a conflict.
   }
-  return api.request({ method: 'PUT', url, data: { ...entity, baseVersionId } });
+  const data = { ...entity, baseVersionId: baseVersionId ?? entity.versionId };
+  return api.request({ method: 'PUT', url, data });
 }
 
 async function handleSendFailure(

@@ -46,10 +46,14 @@ function dismissEdit({ edits, conflicts }: SyncQueueState, edit: PendingEdit): S
 }
 
 function retainBands(state: SyncQueueState, bandIds: readonly string[]): SyncQueueState {
+  const isRetained = ({ entity }: PendingEdit): boolean => bandIds.some(id => id === entity.bandId);
+  const edits = state.edits.filter(edit => isRetained(edit) || !edit.isDeletion);
   const conflicts = state.conflicts.filter(
-    ({ overwritten }) => !overwritten?.bandId || bandIds.includes(overwritten.bandId),
+    ({ edit, winner }) => isRetained(edit) || (winner === 'stored' && !edit.isDeletion),
   );
-  return conflicts.length === state.conflicts.length ? state : { ...state, conflicts };
+  const isUnchanged =
+    edits.length === state.edits.length && conflicts.length === state.conflicts.length;
+  return isUnchanged ? state : { edits, conflicts };
 }
 
 export async function loadSyncQueue(documents: DocumentStore): Promise<SyncQueue> {

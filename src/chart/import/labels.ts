@@ -1,5 +1,11 @@
-import { getLabelKind, isCommonInLyrics, SECTION_NAMES } from './vocabulary';
-import type { ChartLanguage, LabelKind, SectionKind } from './vocabulary';
+import {
+  getLabelKind,
+  isCommonInLyrics,
+  SECTION_NAMES,
+  type ChartLanguage,
+  type LabelKind,
+  type SectionKind,
+} from './vocabulary';
 
 export interface SectionLabel {
   kind: LabelKind;

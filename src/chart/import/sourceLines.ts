@@ -1,7 +1,12 @@
 import { parseDirective, type Directive } from '../syntax';
 import { formatDirective } from './directives';
-import { createDirectiveLabel, matchLabel, parseLabel, REPEAT_COUNT_PATTERN } from './labels';
-import type { SectionLabel } from './labels';
+import {
+  createDirectiveLabel,
+  matchLabel,
+  parseLabel,
+  REPEAT_COUNT_PATTERN,
+  type SectionLabel,
+} from './labels';
 import { CAPO_COMMENT_PREFIXES, getLabelKind, type ChartLanguage } from './vocabulary';
 
 export interface TextLine {

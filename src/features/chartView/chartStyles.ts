@@ -1,5 +1,4 @@
-import type { TextStyle, ViewStyle } from 'react-native';
-import { StyleSheet } from 'react-native';
+import { type TextStyle, type ViewStyle, StyleSheet } from 'react-native';
 
 import { type Colors, fonts, sizes } from '../../theme';
 

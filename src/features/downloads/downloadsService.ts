@@ -22,7 +22,7 @@ export interface DownloadsService {
   removeDownload(entityId: string): Promise<void>;
   /**
    * Puts the downloads into the replicas, and from then on updates them from the replicas.
-   * Only the first call has an effect.
+   * A later call repeats an update that could not be stored.
    */
   startMirroring(): Promise<void>;
 }
@@ -52,7 +52,7 @@ export async function createDownloadsService(
 
   async function startMirroring(): Promise<void> {
     if (isMirroring) {
-      return;
+      return refreshEntries();
     }
     const payloads = store.getState().entries.map(entry => entry.payload);
     await content.replicas.songs.restoreItems(payloads.flatMap(payload => payload.songs));

@@ -6,7 +6,7 @@ import type { Song } from '../../api';
 import {
   Banner,
   Button,
-  ConfirmDialog,
+  DiscardDialog,
   Screen,
   ScreenHeader,
   useAsyncAction,
@@ -96,14 +96,9 @@ export function SongEditor({
         onOpenDetails={() => setIsDetailsOpen(true)}
       />
       <DetailsSheet form={form} isOpen={isDetailsOpen} onClose={() => setIsDetailsOpen(false)} />
-      <ConfirmDialog
-        isDestructive
-        title={t('editor.discard.title')}
+      <DiscardDialog
+        prompt={discardPrompt}
         message={t('editor.discard.message')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('editor.discard.cancel')}
-        isOpen={discardPrompt.isOpen}
-        onClose={discardPrompt.cancelLeaving}
         onConfirm={() => finishEditing(discardPrompt.confirmLeaving)}
       />
     </Screen>

@@ -1,6 +1,12 @@
 import { limits } from '../../api';
-import { convertChordLines, detectTonality, hasSectionTag, importChart } from '../../chart';
-import type { ImportedSong, ImportOptions } from '../../chart';
+import {
+  convertChordLines,
+  detectTonality,
+  hasSectionTag,
+  importChart,
+  type ImportedSong,
+  type ImportOptions,
+} from '../../chart';
 import { DEFAULT_TIME_SIGNATURE, type SongFormValues } from './songForm';
 import { applyTextEdit, type TextEdit } from './textEdits';
 

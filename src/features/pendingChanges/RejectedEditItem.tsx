@@ -27,7 +27,7 @@ export function RejectedEditItem({ edit }: { edit: PendingEdit }): ReactElement 
       explanation={translateErrorCode(t, edit.rejectionCode ?? 'unknown')}
       errorMessage={retry.errorMessage ?? resolution.errorMessage}
     >
-      {edit.rejectionCode === 'not_found' && (
+      {edit.rejectionCode !== 'forbidden' && !edit.isDeletion && (
         <Button
           variant="outlined"
           isCompact

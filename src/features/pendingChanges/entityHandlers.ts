@@ -26,6 +26,24 @@ function formatPlaylist(playlist: Playlist, { collections }: SyncedContent): str
   return [`${playlist.name}, ${playlist.date}`, ...sectionTexts].join('\n\n');
 }
 
+function copyPlaylist(
+  playlist: Playlist,
+  suffix: string,
+  { collections }: SyncedContent,
+): Promise<Playlist> {
+  // The server refuses a playlist that holds a song it has never accepted.
+  const songs = collections.songs.store.getState().items;
+  const sections = playlist.sections.map(section => ({
+    ...section,
+    items: section.items.filter(item => songs.has(item.songId)),
+  }));
+  return collections.playlists.create({
+    ...playlist,
+    name: appendSuffix(playlist.name, suffix),
+    sections,
+  });
+}
+
 const ENTITY_HANDLERS: { [Type in EntityType]: EntityHandler<Entities[Type]> } = {
   songs: {
     getName: song => song.title,
@@ -36,8 +54,7 @@ const ENTITY_HANDLERS: { [Type in EntityType]: EntityHandler<Entities[Type]> } =
   playlists: {
     getName: playlist => playlist.name,
     formatAsText: formatPlaylist,
-    createCopy: (playlist, suffix, { collections }) =>
-      collections.playlists.create({ ...playlist, name: appendSuffix(playlist.name, suffix) }),
+    createCopy: copyPlaylist,
   },
 };
 

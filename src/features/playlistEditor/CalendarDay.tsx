@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
 
 import { AppText } from '../../components';
-import { useLanguage } from '../../i18n';
-import { formatCalendarDate, getDayOfMonth } from '../../i18n/dates';
+import { useLanguage, formatCalendarDate, getDayOfMonth } from '../../i18n';
 import { createThemedStyles, opacities, sizes } from '../../theme';
 
 interface CalendarDayProps {

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, View } from 'react-native';
 
 import { AppText, BottomSheet, Icon } from '../../components';
-import { useLanguage } from '../../i18n';
-import { formatCalendarDate, isSameYear } from '../../i18n/dates';
+import { useLanguage, formatCalendarDate, isSameYear } from '../../i18n';
 import { createThemedStyles, opacities, sizes, spacing } from '../../theme';
 import { useToday } from '../playlists';
 import { MonthCalendar, type MonthCalendarProps } from './MonthCalendar';

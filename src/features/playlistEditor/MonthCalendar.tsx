@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, IconButton } from '../../components';
-import { useLanguage } from '../../i18n';
-import { formatCalendarDate, getMonthStart, listMonthWeeks } from '../../i18n/dates';
+import { useLanguage, formatCalendarDate, getMonthStart, listMonthWeeks } from '../../i18n';
 import { layoutStyles } from '../../theme';
 import { useToday } from '../playlists';
 import { CalendarDay } from './CalendarDay';

@@ -7,7 +7,7 @@ import type { Playlist } from '../../api';
 import {
   Banner,
   Button,
-  ConfirmDialog,
+  DiscardDialog,
   Screen,
   ScreenHeader,
   useAsyncAction,
@@ -110,16 +110,7 @@ export function PlaylistEditor({
       </Animated.ScrollView>
       <ItemOverlays bandId={bandId} editor={editor} />
       <SectionOverlays editor={editor} />
-      <ConfirmDialog
-        isDestructive
-        title={t('editor.discard.title')}
-        message={t('playlists.editor.discardMessage')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('editor.discard.cancel')}
-        isOpen={discardPrompt.isOpen}
-        onClose={discardPrompt.cancelLeaving}
-        onConfirm={discardPrompt.confirmLeaving}
-      />
+      <DiscardDialog prompt={discardPrompt} message={t('playlists.editor.discardMessage')} />
     </Screen>
   );
 }

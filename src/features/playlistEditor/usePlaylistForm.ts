@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { createNameSchema, type Playlist } from '../../api';
-import { getCalendarDate } from '../../i18n/dates';
+import { getCalendarDate } from '../../i18n';
 import type { PlaylistContent } from '../playlists';
 import { copySections, createSection } from './sectionEdits';
 import { type SectionsEditor, useSectionsEditor } from './useSectionsEditor';

@@ -5,8 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Playlist } from '../../api';
 import { AppText, Icon, ListRow } from '../../components';
-import { useLanguage } from '../../i18n';
-import { countDaysBetween, formatCalendarDate, getDayOfMonth, isSameYear } from '../../i18n/dates';
+import {
+  useLanguage,
+  countDaysBetween,
+  formatCalendarDate,
+  getDayOfMonth,
+  isSameYear,
+} from '../../i18n';
 import { DownloadIndicator } from '../downloads';
 import { countPlaylistItems } from './playlistEntries';
 

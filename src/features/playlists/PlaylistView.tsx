@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Playlist } from '../../api';
 import { Button, IconButton, Screen, ScreenHeader, ScreenTitle } from '../../components';
-import { useLanguage } from '../../i18n';
-import { formatCalendarDate, isSameYear } from '../../i18n/dates';
+import { useLanguage, formatCalendarDate, isSameYear } from '../../i18n';
 import { useCanEdit } from '../bands';
 import { DownloadSwitchRow } from '../downloads';
 import { FooterButtons } from './FooterButtons';

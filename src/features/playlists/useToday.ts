@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { getCalendarDate } from '../../i18n/dates';
+import { getCalendarDate } from '../../i18n';
 import { usePlatform } from '../../platform';
 
 const REFRESH_INTERVAL_MS = 60_000;

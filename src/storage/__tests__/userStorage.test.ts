@@ -46,7 +46,7 @@ it('leaves no file after erase, even if a write arrives later', async () => {
   await storage.cache.write('songs', []);
 
   await storage.erase();
-  await storage.cache.write('songs', []);
 
+  await expect(storage.cache.write('songs', [])).rejects.toThrow('closed');
   expect(fileSystem.listFilePaths()).toEqual([]);
 });

@@ -171,3 +171,14 @@ it('reports one conflict for several losing edits of a song', async () => {
     { edit: { entity: { title: 'Second' } } },
   ]);
 });
+
+it('sends a creation as an update if the server holds another version of it', async () => {
+  const device = await startDevice();
+  const newSong = await device.songs.create(createSong({ title: 'Corrected' }));
+  http.routes['POST /songs'] = { status: 201, body: createSong({ id: newSong.id }) };
+  http.routes[`PUT /songs/${newSong.id}`] = acceptUpdate;
+
+  await device.pushEdits();
+
+  expect(device.songs.store.getState().items.get(newSong.id).title).toBe('Corrected');
+});

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createUser } from '../../../../dev/testing/factories';
-import { flushPromises, pressButton, renderApp } from '../../../../dev/testing/renderApp';
+import { flushPromises, openTab, pressButton, renderApp } from '../../../../dev/testing/renderApp';
 import { darkColors } from '../../../theme';
 
 async function renderSettings(options) {
   const app = await renderApp(options);
-  fireEvent.press(screen.getByRole('tab', { name: 'Settings' }));
+  await openTab('Settings');
   return app;
 }
 
