@@ -18,6 +18,10 @@ class ErrorCode(StrEnum):
     INVITE_EXPIRED = auto()
     INVITE_USED = auto()
     ALREADY_MEMBER = auto()
+    LIVE_SESSION_EXISTS = auto()
+    NOT_LEADER = auto()
+    SESSION_ENDED = auto()
+    LEADER_CONNECTED = auto()
     RATE_LIMITED = auto()
     PAYLOAD_TOO_LARGE = auto()
     INTERNAL_ERROR = auto()
@@ -102,6 +106,26 @@ class InviteUsedError(ApiError):
 
 class AlreadyMemberError(ApiError):
     code = ErrorCode.ALREADY_MEMBER
+    status_code = 409
+
+
+class LiveSessionExistsError(ApiError):
+    code = ErrorCode.LIVE_SESSION_EXISTS
+    status_code = 409
+
+
+class NotLeaderError(ApiError):
+    code = ErrorCode.NOT_LEADER
+    status_code = 403
+
+
+class SessionEndedError(ApiError):
+    code = ErrorCode.SESSION_ENDED
+    status_code = 410
+
+
+class LeaderConnectedError(ApiError):
+    code = ErrorCode.LEADER_CONNECTED
     status_code = 409
 
 

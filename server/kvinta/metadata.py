@@ -5,6 +5,7 @@ from sqlmodel import SQLModel
 from kvinta.auth.models import LoginRow
 from kvinta.bands.models import BandRow, MembershipRow
 from kvinta.invites.models import InviteRow
+from kvinta.live.models import LiveSessionRow
 from kvinta.password_reset.models import ResetCodeRow
 from kvinta.playlists.models import PlaylistRow
 from kvinta.rate_limits.models import AttemptRow
@@ -16,6 +17,7 @@ __all__ = [
     "AttemptRow",
     "BandRow",
     "InviteRow",
+    "LiveSessionRow",
     "LoginRow",
     "MembershipRow",
     "PlaylistRow",

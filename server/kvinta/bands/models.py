@@ -1,3 +1,4 @@
+import secrets
 from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
@@ -7,6 +8,12 @@ from sqlmodel import BigInteger, Field, SQLModel
 from kvinta.clock import get_current_time
 from kvinta.columns import create_enum_column
 from kvinta.versioning.models import VersionedRow
+
+LOCAL_SECRET_BYTES = 32
+
+
+def generate_local_secret() -> str:
+    return secrets.token_hex(LOCAL_SECRET_BYTES)
 
 
 class Role(StrEnum):
@@ -21,6 +28,7 @@ class BandRow(SQLModel, table=True):
     id: UUID = Field(primary_key=True)
     name: str
     revision: int = Field(default=0, sa_type=BigInteger)
+    local_secret: str = Field(default_factory=generate_local_secret)
     created_by: UUID | None = Field(foreign_key="users.id", ondelete="SET NULL")
     created_at: datetime = Field(default_factory=get_current_time)
 

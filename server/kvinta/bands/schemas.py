@@ -14,6 +14,10 @@ class Band(ApiSchema):
     role: Role = Field(description="The role of the current user.")
     member_count: int
     revision: int = Field(description="Incremented by every change of the band's content.")
+    local_secret: str = Field(
+        description="A hex key for local Wi-Fi sessions. It changes when a member is removed."
+    )
+    is_live: bool
     created_by: UUID | None
     created_at: datetime
 

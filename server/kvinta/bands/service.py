@@ -7,6 +7,7 @@ from kvinta.bands.access import ADMIN_ROLES, lock_band_with_role
 from kvinta.bands.models import BandRow, MembershipRow, Role
 from kvinta.bands.schemas import Band, BandCreate
 from kvinta.errors import IdTakenError
+from kvinta.live.models import LiveSessionRow, LiveState
 from kvinta.users.locks import prevent_user_deletion
 
 
@@ -18,15 +19,20 @@ def list_bands(session: Session, user_id: UUID) -> list[Band]:
         .correlate(BandRow)
         .scalar_subquery()
     )
+    is_live_query = (
+        select(LiveSessionRow)
+        .where(LiveSessionRow.band_id == BandRow.id, LiveSessionRow.state == LiveState.LIVE)
+        .exists()
+    )
     rows = session.exec(
-        select(BandRow, MembershipRow.role, member_count_query)
+        select(BandRow, MembershipRow.role, member_count_query, is_live_query)
         .join(MembershipRow)
         .where(MembershipRow.user_id == user_id)
         .order_by(col(MembershipRow.joined_at), col(BandRow.id))
     )
     return [
-        Band(**band.model_dump(), role=role, member_count=member_count)
-        for band, role, member_count in rows
+        Band(**band.model_dump(), role=role, member_count=member_count, is_live=is_live)
+        for band, role, member_count, is_live in rows
     ]
 
 
