@@ -50,11 +50,15 @@ const LUCIDE_INDEX = {
 const DEVICE_LIBRARIES = {
   group: [
     '@dr.pogodin/react-native-fs',
+    '@notifee/react-native',
     '@react-native-community/netinfo',
     '@sayem314/react-native-keep-awake',
     'react-native-get-random-values',
     'react-native-haptic-feedback',
     'react-native-keychain',
+    'react-native-share',
+    'react-native-tcp-socket',
+    'react-native-zeroconf',
     '**/platform/native',
   ],
   message: 'Only src/platform/native imports device libraries. Use a Platform interface.',
@@ -138,7 +142,10 @@ export default defineConfig(
   },
   restrictImports(['src/**/*.{ts,tsx}'], [LUCIDE_INDEX, DEVICE_LIBRARIES]),
   restrictImports(['src/platform/native/**/*.ts'], [LUCIDE_INDEX]),
-  restrictImports(['src/{api,chart,realtime,storage,sync,utils}/**/*.ts'], [DEVICE_LIBRARIES, REACT_NATIVE]),
+  restrictImports(
+    ['src/{api,chart,realtime,storage,sync,utils}/**/*.ts'],
+    [DEVICE_LIBRARIES, REACT_NATIVE],
+  ),
   {
     // Augmenting a library's types requires interfaces that only extend another.
     files: ['**/*.d.ts'],

@@ -1,5 +1,6 @@
 const ESM_PACKAGES = [
   '(jest-)?react-native[^/]*',
+  '@noble/hashes',
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',

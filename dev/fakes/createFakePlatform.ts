@@ -2,7 +2,12 @@ import type { Platform } from '../../src/platform';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycle';
 import { createFakeFileSystem, type FakeFileSystem } from './fakeFileSystem';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
+import { createFakeLocalNetwork, type FakeLocalNetwork } from './fakeLocalNetwork';
 import { createFakeNetworkStatus, type FakeNetworkStatus } from './fakeNetworkStatus';
+import {
+  createFakeNotificationScheduler,
+  type FakeNotificationScheduler,
+} from './fakeNotificationScheduler';
 import { createFakeShareSheet, type FakeShareSheet } from './fakeShareSheet';
 import { createFakeTokenStore, type FakeTokenStore } from './fakeTokenStore';
 import { createFakeWakeLock, type FakeWakeLock } from './fakeWakeLock';
@@ -11,7 +16,9 @@ export interface FakePlatform extends Platform {
   appLifecycle: FakeAppLifecycle;
   fileSystem: FakeFileSystem;
   haptics: FakeHaptics;
+  localNetwork: FakeLocalNetwork;
   networkStatus: FakeNetworkStatus;
+  notificationScheduler: FakeNotificationScheduler;
   shareSheet: FakeShareSheet;
   tokenStore: FakeTokenStore;
   wakeLock: FakeWakeLock;
@@ -24,7 +31,9 @@ export function createFakePlatform(overrides: Partial<FakePlatform> = {}): FakeP
     appLifecycle: createFakeAppLifecycle(),
     fileSystem: createFakeFileSystem(),
     haptics: createFakeHaptics(),
+    localNetwork: createFakeLocalNetwork(),
     networkStatus: createFakeNetworkStatus(),
+    notificationScheduler: createFakeNotificationScheduler(),
     shareSheet: createFakeShareSheet(),
     tokenStore: createFakeTokenStore(),
     wakeLock: createFakeWakeLock(),

@@ -8,10 +8,13 @@ import {
   type FakeFileSystem,
   type FileSystemEntry,
 } from '../fakes/fakeFileSystem';
+import { createFakeLocalNetwork } from '../fakes/fakeLocalNetwork';
 import { createFakeNetworkStatus, type FakeNetworkStatus } from '../fakes/fakeNetworkStatus';
 import { createFakeShareSheet } from '../fakes/fakeShareSheet';
 import { createFakeTokenStore } from '../fakes/fakeTokenStore';
+import { createBroadcastLan, getTabIpAddress } from './broadcastLan';
 import { failRequestsWhileOffline } from './failRequestsWhileOffline';
+import { failWebSocketsWhileOffline } from './failWebSocketsWhileOffline';
 import { readSessionValue, writeSessionValue } from './sessionValues';
 
 async function createPersistentFileSystem(): Promise<FakeFileSystem> {
@@ -49,11 +52,18 @@ async function copyToClipboard(text: string): Promise<void> {
 
 /** Returns fakes whose state belongs to this browser tab and survives a reload. */
 export async function createBrowserPlatform(): Promise<FakePlatform> {
+  const apiUrl = readSessionValue('apiUrl') ?? import.meta.env.KVINTA_API_URL;
+  const networkStatus = createPersistentNetworkStatus();
+  // Before the first await, because Socket.IO reads window.WebSocket when its module loads.
+  failWebSocketsWhileOffline(networkStatus, apiUrl);
+  failRequestsWhileOffline(networkStatus);
+
   const platform = createFakePlatform({
-    apiUrl: readSessionValue('apiUrl') ?? import.meta.env.KVINTA_API_URL,
+    apiUrl,
     locale: navigator.language,
     fileSystem: await createPersistentFileSystem(),
-    networkStatus: createPersistentNetworkStatus(),
+    localNetwork: createFakeLocalNetwork(createBroadcastLan(), getTabIpAddress()),
+    networkStatus,
     shareSheet: createFakeShareSheet(copyToClipboard),
     tokenStore: createFakeTokenStore({
       initialTokens: readSessionValue('tokens'),
@@ -61,7 +71,6 @@ export async function createBrowserPlatform(): Promise<FakePlatform> {
     }),
   });
 
-  failRequestsWhileOffline(platform.networkStatus);
   document.addEventListener('visibilitychange', () => {
     platform.appLifecycle.setForeground(!document.hidden);
   });

@@ -4,6 +4,7 @@ import type { Tokens } from '../../src/platform';
 export interface SessionValues {
   apiUrl: string;
   deviceId: string;
+  ipAddress: string;
   isConnected: boolean;
   tokens: Tokens | null;
 }

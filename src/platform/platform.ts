@@ -1,5 +1,7 @@
 import type { AppLifecycle, Haptics, NetworkStatus, ShareSheet, WakeLock } from './device';
 import type { FileSystem } from './fileSystem';
+import type { LocalNetwork } from './localNetwork';
+import type { NotificationScheduler } from './notificationScheduler';
 import type { TokenStore } from './tokenStore';
 
 /** Everything that the app needs from the device. The entry point passes it to `App`. */
@@ -11,7 +13,9 @@ export interface Platform {
   appLifecycle: AppLifecycle;
   fileSystem: FileSystem;
   haptics: Haptics;
+  localNetwork: LocalNetwork;
   networkStatus: NetworkStatus;
+  notificationScheduler: NotificationScheduler;
   shareSheet: ShareSheet;
   tokenStore: TokenStore;
   wakeLock: WakeLock;

@@ -7,6 +7,7 @@ import Share from 'react-native-share';
 import { createNativePlatform } from '../native';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
+jest.mock('@notifee/react-native', () => ({ onBackgroundEvent: jest.fn() }));
 jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
   configure: jest.fn(),
@@ -21,6 +22,8 @@ jest.mock('react-native-haptic-feedback', () => ({
 }));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
+jest.mock('react-native-tcp-socket', () => ({}));
+jest.mock('react-native-zeroconf', () => ({}));
 
 const WIFI = { type: 'wifi', isConnected: true };
 const CELLULAR = { type: 'cellular', isConnected: true };

@@ -2,7 +2,9 @@ import type { Platform } from '../platform';
 import { createNativeAppLifecycle } from './nativeAppLifecycle';
 import { createNativeFileSystem } from './nativeFileSystem';
 import { createNativeHaptics } from './nativeHaptics';
+import { createNativeLocalNetwork } from './nativeLocalNetwork';
 import { createNativeNetworkStatus } from './nativeNetworkStatus';
+import { createNativeNotificationScheduler } from './nativeNotificationScheduler';
 import { createNativeShareSheet } from './nativeShareSheet';
 import { createNativeTokenStore } from './nativeTokenStore';
 import { createNativeWakeLock } from './nativeWakeLock';
@@ -18,7 +20,9 @@ export function createNativePlatform(): Platform {
     appLifecycle: createNativeAppLifecycle(),
     fileSystem: createNativeFileSystem(),
     haptics: createNativeHaptics(),
+    localNetwork: createNativeLocalNetwork(),
     networkStatus: createNativeNetworkStatus(),
+    notificationScheduler: createNativeNotificationScheduler(),
     shareSheet: createNativeShareSheet(),
     tokenStore: createNativeTokenStore(),
     wakeLock: createNativeWakeLock(),
