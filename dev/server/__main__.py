@@ -43,13 +43,14 @@ def main() -> None:
             host=os.environ.get("HOST") or DEFAULT_HOST,
             port=int(os.environ.get("PORT") or DEFAULT_PORT),
             log_level="warning" if arguments.temporary_database else "info",
+            ws_per_message_deflate=False,
             timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         )
 
 
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(
-        prog="python -m dev.server", description="Reads DATABASE_URL, HOST and PORT."
+        prog="python -m dev.server", description="Reads DATABASE_URL, REDIS_URL, HOST and PORT."
     )
     parser.add_argument("--no-seed", action="store_true", help="add no sample data")
     parser.add_argument(

@@ -10,9 +10,11 @@ from kvinta.body_limit import BodyLimitMiddleware
 from kvinta.error_handlers import register_error_handlers
 from kvinta.health.router import router as health_router
 from kvinta.invites.router import router as invites_router
+from kvinta.live.router import router as live_router
 from kvinta.members.router import router as members_router
 from kvinta.password_reset.router import router as password_reset_router
 from kvinta.playlists.router import router as playlists_router
+from kvinta.projector.router import router as projector_router
 from kvinta.schemas import ErrorResponse
 from kvinta.songs.router import router as songs_router
 from kvinta.users.router import router as users_router
@@ -27,6 +29,8 @@ ROUTERS = (
     invites_router,
     songs_router,
     playlists_router,
+    live_router,
+    projector_router,
 )
 
 

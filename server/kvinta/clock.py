@@ -1,4 +1,7 @@
+from collections.abc import Callable
 from datetime import UTC, datetime
+
+Clock = Callable[[], datetime]
 
 
 def get_current_time() -> datetime:

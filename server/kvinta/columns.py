@@ -1,8 +1,11 @@
-"""Column types that the table models share."""
+"""Column types and filters that features share."""
 
+from collections.abc import Collection
 from enum import StrEnum
+from uuid import UUID
 
-from sqlalchemy import Column, Enum
+from sqlalchemy import ARRAY, Column, ColumnElement, Enum, Uuid, any_, literal
+from sqlalchemy.orm import Mapped
 
 ENUM_COLUMN_LENGTH = 16
 
@@ -16,3 +19,8 @@ def create_enum_column(enum_type: type[StrEnum]) -> Column[str]:
         values_callable=lambda members: [member.value for member in members],
     )
     return Column(column_type, nullable=False)
+
+
+def build_id_filter(column: Mapped[UUID], ids: Collection[UUID]) -> ColumnElement[bool]:
+    """Unlike IN, this binds one parameter for any number of `ids`."""
+    return column == any_(literal(list(ids), ARRAY(Uuid())))

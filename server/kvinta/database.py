@@ -1,4 +1,4 @@
-from collections.abc import AsyncIterator, Callable
+from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
 from typing import Annotated, TypeVar, TypeVarTuple
 
@@ -13,6 +13,7 @@ from sqlalchemy.orm import sessionmaker
 from sqlmodel import Session, SQLModel, create_engine
 
 from kvinta.errors import ApiError
+from kvinta.realtime.outbox import SocketEvent, pop_events
 
 CONNECTION_POOL_SIZE = 10
 CONNECT_TIMEOUT_SECONDS = 5
@@ -38,7 +39,15 @@ def insert_unique_row(session: Session, row: SQLModel, duplicate_error: ApiError
 
 
 class Database:
-    def __init__(self, database_url: str, pool_size: int = CONNECTION_POOL_SIZE) -> None:
+    def __init__(
+        self,
+        database_url: str,
+        pool_size: int = CONNECTION_POOL_SIZE,
+        *,
+        emit_event: Callable[[SocketEvent], Awaitable[None]] | None = None,
+    ) -> None:
+        """After a commit, `emit_event` is called with each event that the transaction queued."""
+        self._emit_event = emit_event
         self.engine = create_engine(
             build_driver_url(database_url),
             pool_size=pool_size,
@@ -59,13 +68,28 @@ class Database:
         transaction = contextmanager_in_threadpool(self._session_factory.begin())
         async with self._semaphore, transaction as session:
             yield session
+        await self._emit_queued_events(session)
 
     async def run_transaction(
         self, operation: Callable[[Session, *ArgumentsT], ResultT], *arguments: *ArgumentsT
     ) -> ResultT:
         """Call `operation(session, *arguments)` in a worker thread and a new transaction."""
-        async with self.begin_transaction() as session:
-            return await run_in_threadpool(lambda: operation(session, *arguments))
+        session = self._session_factory()
+
+        def run_and_commit() -> ResultT:
+            with session, session.begin():
+                return operation(session, *arguments)
+
+        async with self._semaphore:
+            result = await run_in_threadpool(run_and_commit)
+        await self._emit_queued_events(session)
+        return result
+
+    async def _emit_queued_events(self, session: Session) -> None:
+        if self._emit_event is None:
+            return
+        for event in pop_events(session):
+            await self._emit_event(event)
 
 
 async def get_database(request: Request) -> Database:

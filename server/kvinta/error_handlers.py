@@ -3,6 +3,7 @@
 from fastapi import FastAPI, Request, status
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from pydantic import ValidationError
 from starlette.exceptions import HTTPException
 
 from kvinta.errors import (
@@ -39,7 +40,7 @@ def _convert_exception(request: Request, exception: Exception) -> ApiError:
         case ApiError():
             return exception
         case RequestValidationError():
-            return ValidationFailedError(_format_validation_error(exception))
+            return ValidationFailedError(format_validation_error(exception))
         case HTTPException(status_code=status.HTTP_400_BAD_REQUEST):
             return ValidationFailedError(exception.detail)
         case HTTPException(
@@ -52,7 +53,7 @@ def _convert_exception(request: Request, exception: Exception) -> ApiError:
             return InternalError("unexpected server error")
 
 
-def _format_validation_error(error: RequestValidationError) -> str:
+def format_validation_error(error: RequestValidationError | ValidationError) -> str:
     """Name the fields but not their values, which can be passwords."""
     return "; ".join(
         f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}"

@@ -12,13 +12,11 @@ from kvinta.live.schemas import (
     SessionReference,
     SessionUpdate,
     WarningEvent,
-    LiveSessionCreate, BandLiveSession,
 )
 from kvinta.projector.schemas import ProjectorAuth, Slide
 from kvinta.realtime.schemas import BandChangedEvent, SocketAuth
 
 SOCKET_PAYLOADS = (
-    LiveSessionCreate, BandLiveSession,
     BandChangedEvent,
     LiveAck,
     PositionEvent,

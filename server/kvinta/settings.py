@@ -28,6 +28,9 @@ class Settings(DatabaseSettings):
     password_hash_rounds: int = Field(
         default=12, ge=4, le=31, description="a bcrypt cost from 4 to 31"
     )
+    redis_url: str | None = Field(
+        default=None, pattern=r"^(rediss?|unix)://", description="a URL such as redis://localhost"
+    )
 
 
 class SmtpSettings(EnvironmentSettings):

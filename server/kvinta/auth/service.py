@@ -10,6 +10,7 @@ from kvinta.auth.models import LoginRow
 from kvinta.auth.passwords import PasswordHasher
 from kvinta.auth.schemas import LoginRequest, SignupRequest
 from kvinta.clock import get_current_time
+from kvinta.columns import build_id_filter
 from kvinta.database import Database
 from kvinta.errors import InvalidCredentialsError, NotAuthenticatedError, PasswordResetRequiredError
 from kvinta.users.locks import lock_user_by_email
@@ -68,6 +69,11 @@ def revoke_login(session: Session, login_id: UUID) -> None:
 
 def revoke_user_logins(session: Session, user_id: UUID) -> None:
     session.exec(delete(LoginRow).where(col(LoginRow.user_id) == user_id))
+
+
+def find_revoked_login_ids(session: Session, login_ids: set[UUID]) -> set[UUID]:
+    query = select(LoginRow.id).where(build_id_filter(col(LoginRow.id), login_ids))
+    return login_ids.difference(session.exec(query))
 
 
 def get_login_user(session: Session, login_id: UUID) -> UserRow:

@@ -1,5 +1,6 @@
 from abc import ABC, abstractmethod
-from collections.abc import Mapping
+from collections.abc import Iterator, Mapping
+from contextlib import contextmanager
 from typing import Any, ClassVar, Generic, TypeVar
 from uuid import UUID
 
@@ -9,6 +10,8 @@ from kvinta.bands.access import ALL_ROLES, EDITOR_ROLES, lock_band_with_role, re
 from kvinta.bands.models import BandContentRow, BandRow
 from kvinta.bands.schemas import BandContentCreate
 from kvinta.errors import IdTakenError, NotFoundError
+from kvinta.live.events import handle_content_change
+from kvinta.realtime.band_events import queue_band_changed
 from kvinta.versioning.paging import read_revision_page
 from kvinta.versioning.schemas import ChangeRequest, ItemT, RevisionPage, WriteRequest, WriteResult
 from kvinta.versioning.writer import VersionedWriter, reject_tombstone
@@ -64,7 +67,8 @@ class BandCollection(ABC, Generic[ItemT, CreateT, UpdateT]):
 
         self._check_write(band, request)
         row = self.model(id=request.id, band_id=band.id, **self._extract_content(request))
-        return writer.insert_row(row, request)
+        with self._publish_change(band):
+            return writer.insert_row(row, request)
 
     def update_item(self, item_id: UUID, request: UpdateT) -> WriteResult[ItemT]:
         band, row = self._lock_row(item_id)
@@ -73,7 +77,8 @@ class BandCollection(ABC, Generic[ItemT, CreateT, UpdateT]):
             return logged_result
         self._require_editor_role(band)
         self._check_write(band, request)
-        return writer.update_row(row, request, self._extract_content(request))
+        with self._publish_change(band):
+            return writer.update_row(row, request, self._extract_content(request))
 
     def delete_item(self, item_id: UUID, request: ChangeRequest) -> WriteResult[ItemT]:
         band, row = self._lock_row(item_id)
@@ -81,11 +86,21 @@ class BandCollection(ABC, Generic[ItemT, CreateT, UpdateT]):
         if logged_result := writer.find_logged_result(row, request):
             return logged_result
         self._require_editor_role(band)
-        return writer.delete_row(row, request, self.empty_content)
+        with self._publish_change(band):
+            return writer.delete_row(row, request, self.empty_content)
 
     @abstractmethod
     def _check_write(self, band: BandRow, request: CreateT | UpdateT) -> None:
         """Raise if a creation or an update breaks a rule that depends on the band's other rows."""
+
+    @contextmanager
+    def _publish_change(self, band: BandRow) -> Iterator[None]:
+        """Queue events unless the block changes nothing, as when a write loses a conflict."""
+        previous_revision = band.revision
+        yield
+        if band.revision != previous_revision:
+            queue_band_changed(self._session, band.id)
+            handle_content_change(self._session, band.id)
 
     def _extract_content(self, request: WriteRequest) -> dict[str, Any]:
         return request.model_dump(include=set(self.empty_content))

@@ -7,7 +7,9 @@ from kvinta.bands.access import ADMIN_ROLES, lock_band_with_role
 from kvinta.bands.models import BandRow, MembershipRow, Role
 from kvinta.bands.schemas import Band, BandCreate
 from kvinta.errors import IdTakenError
-from kvinta.live.models import LiveSessionRow, LiveState
+from kvinta.live.events import handle_band_deletion
+from kvinta.live.models import IS_LIVE, LiveSessionRow
+from kvinta.realtime.band_events import queue_band_changed
 from kvinta.users.locks import prevent_user_deletion
 
 
@@ -20,9 +22,7 @@ def list_bands(session: Session, user_id: UUID) -> list[Band]:
         .scalar_subquery()
     )
     is_live_query = (
-        select(LiveSessionRow)
-        .where(LiveSessionRow.band_id == BandRow.id, LiveSessionRow.state == LiveState.LIVE)
-        .exists()
+        select(LiveSessionRow).where(IS_LIVE, LiveSessionRow.band_id == BandRow.id).exists()
     )
     rows = session.exec(
         select(BandRow, MembershipRow.role, member_count_query, is_live_query)
@@ -59,8 +59,12 @@ def create_band(session: Session, user_id: UUID, request: BandCreate) -> Band:
 def rename_band(session: Session, user_id: UUID, band_id: UUID, name: str) -> Band:
     band = lock_band_with_role(session, user_id, band_id, ADMIN_ROLES)
     band.name = name
+    queue_band_changed(session, band_id)
     return get_band(session, user_id, band_id)
 
 
 def delete_band(session: Session, user_id: UUID, band_id: UUID) -> None:
-    session.delete(lock_band_with_role(session, user_id, band_id, ADMIN_ROLES))
+    band = lock_band_with_role(session, user_id, band_id, ADMIN_ROLES)
+    queue_band_changed(session, band_id)
+    handle_band_deletion(session, band_id)
+    session.delete(band)

@@ -19,6 +19,7 @@ from kvinta.errors import (
 )
 from kvinta.invites.models import InviteRow
 from kvinta.invites.schemas import Invite
+from kvinta.realtime.band_events import queue_band_changed
 from kvinta.users.locks import prevent_user_deletion
 
 INVITE_CODE_LENGTH = 8
@@ -86,6 +87,7 @@ def redeem_invite(session: Session, user_id: UUID, invite: InviteRow) -> Band:
     invite.used_by = user_id
     invite.used_at = now
     session.add(MembershipRow(band_id=invite.band_id, user_id=user_id, role=invite.role))
+    queue_band_changed(session, invite.band_id)
     return get_band(session, user_id, invite.band_id)
 
 

@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlmodel import BigInteger, Field, Index, SQLModel, text
+from sqlmodel import BigInteger, Field, Index, SQLModel, col, literal_column, text
 
 from kvinta.columns import create_enum_column
 
@@ -41,3 +41,7 @@ class LiveSessionRow(SQLModel, table=True):
     last_activity_at: datetime
     leader_seen_at: datetime
     can_take_over: bool = False
+
+
+# With a bound parameter instead of the literal, a prepared statement cannot use the partial index.
+IS_LIVE = col(LiveSessionRow.state) == literal_column("'live'")

@@ -11,10 +11,11 @@ from kvinta.bands.access import (
     lock_band_with_role,
     require_band_role,
 )
-from kvinta.bands.models import MembershipRow, Role
+from kvinta.bands.models import BandRow, MembershipRow, Role, generate_local_secret
 from kvinta.errors import LastAdminError, NotFoundError
 from kvinta.invites.service import revoke_creator_invites
 from kvinta.members.schemas import Member
+from kvinta.realtime.band_events import queue_band_changed
 from kvinta.users.models import UserRow
 
 
@@ -41,6 +42,7 @@ def change_role(
     if role is not Role.ADMIN:
         _release_admin_role(session, user_id, membership)
     membership.role = role
+    queue_band_changed(session, band_id)
     display_name = session.get_one(UserRow, member_id).display_name
     return Member(**membership.model_dump(), display_name=display_name)
 
@@ -52,15 +54,29 @@ def remove_member(session: Session, user_id: UUID, band_id: UUID, member_id: UUI
     membership = session.get(MembershipRow, (band_id, member_id))
     if membership is not None:
         _release_admin_role(session, user_id, membership)
-        session.delete(membership)
+        _delete_membership(session, membership)
 
 
-def reject_last_admin_of_any_band(session: Session, user_id: UUID) -> None:
-    """Lock the user's bands until the transaction ends, in id order to prevent deadlocks."""
-    query = select(MembershipRow.band_id).where(MembershipRow.user_id == user_id)
-    for band_id in sorted(session.exec(query)):
+def list_band_ids(session: Session, user_id: UUID) -> list[UUID]:
+    return list(session.exec(select(MembershipRow.band_id).where(MembershipRow.user_id == user_id)))
+
+
+def leave_all_bands(session: Session, user_id: UUID) -> None:
+    """Locks the user's bands until the transaction ends, in id order to prevent deadlocks."""
+    for band_id in sorted(list_band_ids(session, user_id)):
         lock_band(session, band_id)
         _reject_last_admin(session, band_id, user_id)
+        if membership := session.get(MembershipRow, (band_id, user_id)):
+            _delete_membership(session, membership)
+
+
+def _delete_membership(session: Session, membership: MembershipRow) -> None:
+    # Queued before the deletion, so that the removed member receives it too.
+    queue_band_changed(session, membership.band_id)
+    session.get_one(BandRow, membership.band_id).local_secret = generate_local_secret()
+    session.delete(membership)
+    # Without a relationship, the ORM could order this after the deletion of the user.
+    session.flush()
 
 
 def _release_admin_role(session: Session, user_id: UUID, membership: MembershipRow) -> None:

@@ -2,6 +2,7 @@ from ipaddress import AddressValueError, IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Request
+from starlette.requests import HTTPConnection
 
 from kvinta.rate_limits.limiter import RateLimiter
 
@@ -18,9 +19,9 @@ def normalize_client_ip(host: str) -> str:
     return str(address.ipv4_mapped or network)
 
 
-async def get_client_ip(request: Request) -> str:
+async def get_client_ip(connection: HTTPConnection) -> str:
     """Behind a reverse proxy, Uvicorn's FORWARDED_ALLOW_IPS must name that proxy."""
-    return normalize_client_ip(request.client.host) if request.client else ""
+    return normalize_client_ip(connection.client.host) if connection.client else ""
 
 
 async def get_rate_limiter(request: Request) -> RateLimiter:

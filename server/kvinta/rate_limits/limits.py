@@ -23,3 +23,5 @@ RESET_CODE_PER_IP = RateLimit("reset_code_per_ip", 200, timedelta(minutes=30))
 
 INVITE_CODE_PER_USER = RateLimit("invite_code_per_user", 10, timedelta(minutes=15))
 INVITE_CODE_PER_IP = RateLimit("invite_code_per_ip", 200, timedelta(minutes=15))
+
+PROJECTOR_ID_PER_IP = RateLimit("projector_id_per_ip", 100, timedelta(minutes=15))

@@ -4,8 +4,9 @@ from sqlmodel import Session, select
 
 from kvinta.database import insert_unique_row
 from kvinta.errors import EmailTakenError
-from kvinta.members.service import reject_last_admin_of_any_band
+from kvinta.members.service import leave_all_bands, list_band_ids
 from kvinta.notation import Notation
+from kvinta.realtime.band_events import queue_band_changed
 from kvinta.users.locks import prevent_user_deletion
 from kvinta.users.models import Language, UserRow
 from kvinta.users.schemas import UserUpdate
@@ -31,6 +32,9 @@ def find_user_by_email(session: Session, email: str) -> UserRow | None:
 
 def update_user(session: Session, user: UserRow, changes: UserUpdate) -> None:
     prevent_user_deletion(session, user.id)
+    if changes.display_name not in (None, user.display_name):
+        for band_id in list_band_ids(session, user.id):
+            queue_band_changed(session, band_id)
     user.sqlmodel_update(changes.model_dump(exclude_none=True))
 
 
@@ -39,5 +43,5 @@ def delete_user(session: Session, user_id: UUID) -> None:
     # The lock keeps the user from creating or joining a band after the check.
     user = session.get(UserRow, user_id, with_for_update=True)
     if user is not None:
-        reject_last_admin_of_any_band(session, user_id)
+        leave_all_bands(session, user_id)
         session.delete(user)

@@ -1,0 +1,33 @@
+"""To prevent deadlocks, a transaction takes any band lock before the lock on a live session."""
+
+from uuid import UUID
+
+from sqlmodel import Session, select
+
+from kvinta.errors import NotFoundError
+from kvinta.live.models import IS_LIVE, LiveSessionRow
+from kvinta.live.schemas import LivePosition, LiveSession
+from kvinta.users.models import UserRow
+
+
+def lock_live_session(session: Session, session_id: UUID) -> LiveSessionRow:
+    row = session.get(LiveSessionRow, session_id, with_for_update=True)
+    if row is None:
+        raise NotFoundError(f"session_id={session_id} does not exist")
+    return row
+
+
+def find_band_live_session(
+    session: Session, band_id: UUID, *, for_update: bool = False
+) -> LiveSessionRow | None:
+    query = select(LiveSessionRow).where(IS_LIVE, LiveSessionRow.band_id == band_id)
+    return session.exec(query.with_for_update() if for_update else query).first()
+
+
+def build_live_session(session: Session, row: LiveSessionRow) -> LiveSession:
+    leader = session.get(UserRow, row.leader_id)
+    return LiveSession(
+        **row.model_dump(),
+        leader_name=leader.display_name if leader else "",
+        current_item=LivePosition.model_validate(row),
+    )
