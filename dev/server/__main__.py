@@ -56,7 +56,8 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument(
         "--temporary-database",
         action="store_true",
-        help="use a new database on the server of DATABASE_URL, and drop it on exit",
+        help="use a new database on the server of DATABASE_URL, and drop it on exit. "
+        "Processes with the same TEMPORARY_DATABASE_ID share it, and SIGKILL keeps it for a restart",
     )
     return parser.parse_args()
 
@@ -74,7 +75,9 @@ def open_database(*, is_temporary: bool) -> Iterator[str]:
     with ExitStack() as stack:
         try:
             if is_temporary:
-                database_url = stack.enter_context(create_temporary_database(database_url))
+                database_id = os.environ.get("TEMPORARY_DATABASE_ID")
+                database = create_temporary_database(database_url, database_id)
+                database_url = stack.enter_context(database)
             else:
                 create_database_if_missing(database_url)
         except (psycopg.Error, ArgumentError, ValueError) as error:

@@ -41,9 +41,12 @@ def create_database_if_missing(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(server_url: str) -> Iterator[str]:
-    """Yield the URL of a new, empty database on the server of `server_url`, then drop it."""
-    name = f"kvinta_temporary_{uuid4().hex}"
+def create_temporary_database(server_url: str, database_id: str | None = None) -> Iterator[str]:
+    """Yield the URL of a database on the server of `server_url`, then drop it.
+
+    The database is new, unless a running or killed process has used the same `database_id`.
+    """
+    name = f"kvinta_temporary_{database_id or uuid4().hex}"
     database_url = _replace_database_name(server_url, name)
     create_database_if_missing(database_url)
     try:
@@ -51,7 +54,7 @@ def create_temporary_database(server_url: str) -> Iterator[str]:
     finally:
         with _connect_to_server(server_url) as connection:
             connection.execute(
-                sql.SQL("DROP DATABASE {} WITH (FORCE)").format(sql.Identifier(name))
+                sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)").format(sql.Identifier(name))
             )
 
 
