@@ -5,6 +5,17 @@ import path from 'node:path';
 import { findFreePort, getLoopbackUrl, type RunningService, startServer } from './server';
 
 const VITE_CONFIG_PATH = path.resolve(__dirname, '../../dev/vite.config.mts');
+const PROJECTOR_CONFIG_PATH = path.resolve(__dirname, '../../projector/vite.config.mts');
+
+async function buildProjector(): Promise<void> {
+  const { build } = await import('vite');
+  // A server that is already running may be serving the existing files.
+  await build({
+    configFile: PROJECTOR_CONFIG_PATH,
+    logLevel: 'warn',
+    build: { emptyOutDir: false },
+  });
+}
 
 /** Builds the preview for KVINTA_API_URL into a temporary directory and serves it. */
 async function startPreview(): Promise<RunningService> {
@@ -29,6 +40,7 @@ async function startPreview(): Promise<RunningService> {
  * helpers. Resolves with a function that stops both.
  */
 export async function startServerAndPreview(): Promise<() => Promise<void>> {
+  await buildProjector();
   const port = await findFreePort();
   process.env.KVINTA_API_URL = getLoopbackUrl(port);
   const services = [startServer({ port }), startPreview()] as const;
