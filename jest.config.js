@@ -1,6 +1,7 @@
 const ESM_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@noble/hashes',
+  '@notifee/react-native',
   '@react-native[^/]*',
   '@react-navigation',
   '@shopify/flash-list',

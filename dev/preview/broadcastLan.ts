@@ -1,3 +1,4 @@
+import type { DiscoveredService } from '../../src/platform';
 import { createFakeLan, type FakeLan, type Packet } from '../fakes/fakeLan';
 import { readSessionValue, writeSessionValue } from './sessionValues';
 
@@ -8,9 +9,16 @@ export function createBroadcastLan(): FakeLan {
   const channel = new BroadcastChannel('kvinta-lan');
   channel.onmessage = (event: MessageEvent<Packet>) => tabLan.send(event.data);
 
+  // A phone withdraws the services of an app that exits.
+  const servicesByName = new Map<string, DiscoveredService>();
+  window.addEventListener('pagehide', () =>
+    servicesByName.forEach(service => channel.postMessage({ type: 'unpublish', service })),
+  );
+
   return {
     subscribe: tabLan.subscribe,
     send(packet) {
+      if (packet.type === 'publish') servicesByName.set(packet.service.name, packet.service);
       tabLan.send(packet);
       channel.postMessage(packet);
     },

@@ -29,6 +29,8 @@ interface ReconnectingTransportOptions {
   openConnection(listener: ConnectionListener): Connection;
   /** The code of a request that gets no answer. */
   failureCode: AppErrorCode;
+  /** Called after each failed attempt or lost connection. */
+  onFailure?(): void;
 }
 
 const CONNECT_TIMEOUT_MS = 15_000;
@@ -46,6 +48,7 @@ export function createReconnectingTransport({
   platform,
   openConnection,
   failureCode,
+  onFailure,
 }: ReconnectingTransportOptions): LiveTransport {
   const emitter = createEmitter<LiveEvents>();
   const pendingRejections = new Set<() => void>();
@@ -75,6 +78,7 @@ export function createReconnectingTransport({
 
   function closeConnection(): void {
     const closedConnection = connection;
+    clearTimeout(timer);
     connection = null;
     isConnected = false;
     closedConnection?.close();
@@ -84,15 +88,14 @@ export function createReconnectingTransport({
 
   function reconnectAfter(delayMs: number): void {
     const wasConnected = isConnected;
-    clearTimeout(timer);
-    // The timer is set first, so that a listener that calls `close` cancels it.
-    timer = setTimeout(connect, delayMs);
     closeConnection();
+    timer = setTimeout(connect, delayMs);
     if (wasConnected) emitter.emit('disconnect', undefined);
   }
 
   function handleFailure(): void {
     reconnectAfter(getRetryDelayMs(failureCount++));
+    onFailure?.();
   }
 
   function sendRequest(name: keyof LiveRequests, payload: object): Promise<LiveAck> {
@@ -130,7 +133,6 @@ export function createReconnectingTransport({
     request: (name, payload) => sendRequest(name, payload).then(unwrapAck),
     close() {
       subscriptions.forEach(unsubscribe => unsubscribe());
-      clearTimeout(timer);
       closeConnection();
     },
   };

@@ -1,6 +1,7 @@
 import type { Band } from '../../api';
-import type { Platform, PublishedService, Unsubscribe } from '../../platform';
+import type { DiscoveredService, PublishedService, Unsubscribe } from '../../platform';
 import { formatAddress } from './address';
+import { type LocalPlatform, subscribeToNetworkResets } from './localPlatform';
 import { createProof } from './proof';
 
 export interface DiscoveredSession {
@@ -18,21 +19,38 @@ export function createService(secret: string, sessionId: string, port: number): 
   };
 }
 
+function findBandSessions(services: DiscoveredService[], secret: string): DiscoveredSession[] {
+  // A session that was published again can appear under two names.
+  const sessionsById = new Map<string, DiscoveredSession>();
+  for (const service of services) {
+    const { id: sessionId = '', proof } = service.txt;
+    if (proof === createProof(secret, 'discovery', [sessionId])) {
+      sessionsById.set(sessionId, { sessionId, address: formatAddress(service) });
+    }
+  }
+  return [...sessionsById.values()];
+}
+
 /** Reports the whole list of the band's sessions on the network after each change. */
 export function browseLocalSessions(
-  { localNetwork }: Pick<Platform, 'localNetwork'>,
-  { localSecret }: Pick<Band, 'localSecret'>,
+  platform: LocalPlatform,
+  band: Pick<Band, 'localSecret'>,
   listener: (sessions: DiscoveredSession[]) => void,
 ): Unsubscribe {
-  return localNetwork.browseServices(services => {
-    // A session that was published again can appear under two names.
-    const sessionsById = new Map<string, DiscoveredSession>();
-    for (const service of services) {
-      const { id: sessionId = '', proof } = service.txt;
-      if (proof === createProof(localSecret, 'discovery', [sessionId])) {
-        sessionsById.set(sessionId, { sessionId, address: formatAddress(service) });
-      }
-    }
-    listener([...sessionsById.values()]);
+  const startScan = (): Unsubscribe =>
+    platform.localNetwork.browseServices(services =>
+      listener(findBandSessions(services, band.localSecret)),
+    );
+
+  let stopScan = startScan();
+  const unsubscribe = subscribeToNetworkResets(platform, () => {
+    stopScan();
+    stopScan = startScan();
+    listener([]);
   });
+
+  return () => {
+    unsubscribe();
+    stopScan();
+  };
 }

@@ -10,10 +10,10 @@ import {
   type LiveTransport,
   unwrapAck,
 } from '../liveTransport';
-import { type LocalPlatform, requireAccess } from './access';
 import { createService } from './discovery';
 import { acceptConnection, type HostConnection } from './hostConnection';
 import { startHostServer } from './hostServer';
+import { type LocalPlatform, requireAccess } from './localPlatform';
 import type { LocalEvent } from './payloadSchemas';
 import { type Clock, createSessionState } from './sessionState';
 
@@ -35,7 +35,10 @@ interface HostOptions extends Pick<LiveSession, 'currentItem' | 'plannedEnd'> {
   clock?: Clock;
 }
 
-function createSession(options: HostOptions, clock: Clock): LiveSession {
+export function createLocalSession(
+  options: Omit<HostOptions, 'platform'>,
+  clock: Clock,
+): LiveSession {
   return {
     id: createUuid(),
     bandId: options.band.id,
@@ -60,7 +63,7 @@ export async function hostLocalSession(options: HostOptions): Promise<HostedSess
 
   const emitter = createEmitter<LiveEvents>();
   const connections = new Set<HostConnection>();
-  const session = createSession(options, clock);
+  const session = createLocalSession(options, clock);
   const state = createSessionState({ initialSession: session, clock, onEvent: broadcastEvent });
   let { content } = options;
 

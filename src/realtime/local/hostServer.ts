@@ -1,8 +1,8 @@
 import { AppError } from '../../i18n';
 import type { LocalNetwork, PublishedService, TcpServer, TcpSocket } from '../../platform';
 import { coalesceCalls } from '../../utils/taskQueue';
-import type { LocalPlatform } from './access';
 import { DEFAULT_PORT, formatAddress } from './address';
+import { type LocalPlatform, subscribeToNetworkResets } from './localPlatform';
 
 export interface HostServer {
   address: string | null;
@@ -33,11 +33,12 @@ async function listenOnAvailablePort(
 
 /** Listens and publishes the service, and does both again on foreground and on a network change. */
 export async function startHostServer({
-  platform: { appLifecycle, localNetwork, networkStatus },
+  platform,
   createService,
   onConnection,
   onAddress,
 }: HostServerOptions): Promise<HostServer> {
+  const { localNetwork } = platform;
   let server = await listenOnAvailablePort(localNetwork, onConnection);
   // Followers reconnect to the same port, so it never changes.
   const { port } = server;
@@ -56,7 +57,6 @@ export async function startHostServer({
     server.close();
   }
 
-  // iOS reclaims the listening socket of a suspended app without an event.
   const restartServer = coalesceCalls(async () => {
     if (isClosed) return;
     stopListening();
@@ -71,16 +71,13 @@ export async function startHostServer({
     if (isClosed) stopListening();
   });
 
-  const subscriptions = [
-    appLifecycle.subscribe(isForeground => isForeground && restartServer()),
-    networkStatus.subscribe(restartServer),
-  ];
+  const unsubscribe = subscribeToNetworkResets(platform, restartServer);
 
   return {
     address: await getAddress(),
     close() {
       isClosed = true;
-      subscriptions.forEach(unsubscribe => unsubscribe());
+      unsubscribe();
       stopListening();
     },
   };

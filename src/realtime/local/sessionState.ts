@@ -43,10 +43,10 @@ function findErrorCode(
   isLeader: boolean,
 ): LocalErrorCode | null {
   if (payload.sessionId !== session.id) return 'not_found';
-  if (session.state === 'ended') return 'session_ended';
+  if (name === 'join_session') return null;
   // The session runs on the leader's phone, so whoever reaches it has reached the leader.
-  if (name === 'takeover') return 'leader_connected';
-  return isLeader || name === 'join_session' ? null : 'not_leader';
+  if (!isLeader) return name === 'takeover' ? 'leader_connected' : 'not_leader';
+  return session.state === 'ended' && name !== 'end_session' ? 'session_ended' : null;
 }
 
 export function createSessionState({
@@ -59,6 +59,10 @@ export function createSessionState({
   let session = initialSession;
   let lastActivityMs = clock.now();
   let warnedEndMs: number | null = null;
+
+  function isExpired(plannedEnd?: string | null): boolean {
+    return plannedEnd != null && clock.now() >= Date.parse(plannedEnd) + AUTOMATIC_END_DELAY_MS;
+  }
 
   function endSession(): void {
     if (session.state === 'ended') return;
@@ -73,8 +77,8 @@ export function createSessionState({
       if (clock.now() >= lastActivityMs + INACTIVITY_TIMEOUT_MS) endSession();
       return;
     }
+    if (isExpired(plannedEnd)) return endSession();
     const plannedEndMs = Date.parse(plannedEnd);
-    if (clock.now() >= plannedEndMs + AUTOMATIC_END_DELAY_MS) return endSession();
     if (clock.now() >= plannedEndMs - WARNING_LEAD_MS && warnedEndMs !== plannedEndMs) {
       warnedEndMs = plannedEndMs;
       onEvent({ name: 'warning', payload: { sessionId, plannedEnd } });
@@ -102,6 +106,12 @@ export function createSessionState({
     const errorCode = findErrorCode(session, request, isLeader);
     if (errorCode) {
       return createErrorAck(errorCode, `request=${request.name} failed with code=${errorCode}`);
+    }
+    if (request.name === 'update_session' && isExpired(request.payload.plannedEnd)) {
+      return createErrorAck(
+        'validation_failed',
+        `plannedEnd=${request.payload.plannedEnd} has expired`,
+      );
     }
     if (request.name === 'position') setPosition(request.payload);
     if (request.name === 'update_session') updateSession(request.payload);
