@@ -7,6 +7,7 @@ import sys
 from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager
 from types import FrameType
+from uuid import uuid4
 
 import psycopg
 import uvicorn
@@ -32,6 +33,8 @@ def main() -> None:
     arguments = parse_arguments()
     for signal_number in SHUTDOWN_SIGNALS:
         signal.signal(signal_number, handle_shutdown_signal)
+    if arguments.temporary_database:
+        signal.signal(signal.SIGHUP, restart_process)
 
     with open_database(is_temporary=arguments.temporary_database) as database_url:
         migrate_database(database_url)
@@ -57,7 +60,7 @@ def parse_arguments() -> argparse.Namespace:
         "--temporary-database",
         action="store_true",
         help="use a new database on the server of DATABASE_URL, and drop it on exit. "
-        "Processes with the same TEMPORARY_DATABASE_ID share it, and SIGKILL keeps it for a restart",
+        "SIGHUP restarts the server on it. Processes with one TEMPORARY_DATABASE_ID share it",
     )
     return parser.parse_args()
 
@@ -69,13 +72,19 @@ def handle_shutdown_signal(_signal_number: int, _frame: FrameType | None) -> Non
     sys.exit()
 
 
+def restart_process(_signal_number: int, _frame: FrameType | None) -> None:
+    """Like a crash, this drops every connection and runs no cleanup."""
+    os.execv(sys.executable, sys.orig_argv)
+
+
 @contextmanager
 def open_database(*, is_temporary: bool) -> Iterator[str]:
     database_url = os.environ.get("DATABASE_URL") or DEFAULT_DATABASE_URL
     with ExitStack() as stack:
         try:
             if is_temporary:
-                database_id = os.environ.get("TEMPORARY_DATABASE_ID")
+                # The environment carries the id through `restart_process`.
+                database_id = os.environ.setdefault("TEMPORARY_DATABASE_ID", uuid4().hex)
                 database = create_temporary_database(database_url, database_id)
                 database_url = stack.enter_context(database)
             else:
