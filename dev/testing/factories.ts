@@ -26,6 +26,8 @@ export function createBand(overrides: Partial<Band> = {}): Band {
     name: 'Evening Team',
     role: 'admin',
     memberCount: 1,
+    isLive: false,
+    localSecret: 'local-secret',
     revision: 1,
     createdBy: USER_ID,
     createdAt: TIMESTAMP,

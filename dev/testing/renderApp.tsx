@@ -2,7 +2,9 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import type { Band, Playlist, Role, Song, User } from '../../src/api';
 import { App } from '../../src/app/App';
+import * as socketTransport from '../../src/realtime/socketTransport';
 import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
+import { createFakeLiveServer, type FakeLiveServer } from '../fakes/fakeLiveServer';
 import { createBand, createUser } from './factories';
 import { type MockHandler, type MockHttp, mockHttp } from './mockHttp';
 import { TOKENS } from './testServices';
@@ -17,6 +19,8 @@ interface RenderAppOptions {
   routes?: MockHttp['routes'];
   /** Pass the platform of an earlier render to restart the app on the same device. */
   platform?: FakePlatform;
+  /** Without it the socket never connects. */
+  liveServer?: FakeLiveServer;
 }
 
 /** Pass as `routes` to start the app without a connection. */
@@ -34,6 +38,12 @@ function createPageHandler(items: { bandId: string | null }[]): MockHandler {
       hasMore: false,
     },
   });
+}
+
+function createUnreachableLiveServer(): FakeLiveServer {
+  const liveServer = createFakeLiveServer();
+  liveServer.setReachable(false);
+  return liveServer;
 }
 
 /** Lets the pending promises, and the renders that they cause, finish. */
@@ -61,6 +71,7 @@ export async function renderApp({
   playlists = [],
   routes,
   platform = createFakePlatform(),
+  liveServer = createUnreachableLiveServer(),
 }: RenderAppOptions = {}): Promise<{ platform: FakePlatform; http: MockHttp }> {
   jest.useFakeTimers();
   const http = mockHttp({
@@ -70,6 +81,9 @@ export async function renderApp({
     'GET /playlists': createPageHandler(playlists),
     ...routes,
   });
+  jest
+    .spyOn(socketTransport, 'createSocketTransport')
+    .mockImplementation(() => liveServer.connect(platform, createUser(user)));
   if (isSignedIn) {
     await platform.tokenStore.writeTokens(TOKENS);
   }

@@ -15,6 +15,11 @@ export interface RunningService {
   stop(): Promise<void>;
 }
 
+export interface RunningServer extends RunningService {
+  /** Closes every connection and resolves when a new process serves the same database. */
+  restart(): Promise<void>;
+}
+
 export interface ServerOptions {
   /** Defaults to a free port. */
   port?: number;
@@ -42,7 +47,7 @@ function isHealthy(url: string): Promise<boolean> {
 }
 
 /** Starts the real server on a temporary database, which `stop` drops. */
-export async function startServer(options: ServerOptions = {}): Promise<RunningService> {
+export async function startServer(options: ServerOptions = {}): Promise<RunningServer> {
   if (!existsSync(PYTHON_PATH)) {
     throw new Error(`${PYTHON_PATH} is missing. Run: poetry -C server install`);
   }
@@ -61,14 +66,26 @@ export async function startServer(options: ServerOptions = {}): Promise<RunningS
     await exitPromise;
   }
 
-  const deadline = Date.now() + START_TIMEOUT_MS;
-  while (!(await isHealthy(url))) {
-    if (child.exitCode !== null) throw new Error(`dev.server exited with code=${child.exitCode}`);
-    if (Date.now() > deadline) {
-      await stop();
-      throw new Error(`dev.server did not respond at url=${url} within ${START_TIMEOUT_MS} ms`);
+  async function waitForHealth(expectedHealth: boolean): Promise<void> {
+    const deadline = Date.now() + START_TIMEOUT_MS;
+    while ((await isHealthy(url)) !== expectedHealth) {
+      if (child.exitCode !== null) throw new Error(`dev.server exited with code=${child.exitCode}`);
+      if (Date.now() > deadline) {
+        await stop();
+        throw new Error(
+          `url=${url} did not reach expectedHealth=${expectedHealth} in ${START_TIMEOUT_MS} ms`,
+        );
+      }
+      await sleep(POLL_INTERVAL_MS);
     }
-    await sleep(POLL_INTERVAL_MS);
   }
-  return { url, stop };
+
+  async function restart(): Promise<void> {
+    child.kill('SIGHUP');
+    await waitForHealth(false);
+    await waitForHealth(true);
+  }
+
+  await waitForHealth(true);
+  return { url, stop, restart };
 }

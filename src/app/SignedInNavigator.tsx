@@ -5,6 +5,7 @@ import { AccountScreen } from '../screens/AccountScreen';
 import { BandAdminScreen } from '../screens/BandAdminScreen';
 import { BandPickerScreen } from '../screens/BandPickerScreen';
 import { DownloadsScreen } from '../screens/DownloadsScreen';
+import { LiveScreen } from '../screens/LiveScreen';
 import { PlaylistEditorScreen } from '../screens/PlaylistEditorScreen';
 import { PlaylistScreen } from '../screens/PlaylistScreen';
 import { PlaylistSongScreen } from '../screens/PlaylistSongScreen';
@@ -17,6 +18,7 @@ import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 const EDITOR_OPTIONS = { animation: 'slide_from_bottom' } as const;
 // A horizontal swipe turns the page, so it must not also go back.
 const PAGER_OPTIONS = { gestureEnabled: false };
+const LIVE_OPTIONS = { ...EDITOR_OPTIONS, ...PAGER_OPTIONS };
 
 export function SignedInNavigator(): ReactElement {
   const activeBand = useContext(ActiveBandContext);
@@ -32,6 +34,7 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="Account" component={AccountScreen} />
           <Stack.Screen name="BandAdmin" component={BandAdminScreen} />
           <Stack.Screen name="Downloads" component={DownloadsScreen} />
+          <Stack.Screen name="Live" component={LiveScreen} options={LIVE_OPTIONS} />
           <Stack.Screen name="Playlist" component={PlaylistScreen} />
           <Stack.Screen
             name="PlaylistEditor"

@@ -8,6 +8,7 @@ import { ActiveBandContext, BandsContext, getActiveBand } from '../features/band
 import { ChartPreferencesContext } from '../features/chartView';
 import { DownloadsContext } from '../features/downloads';
 import { DraftsContext } from '../features/editor';
+import { LiveContext } from '../features/live';
 import { PlaylistsContext } from '../features/playlists';
 import { SongsContext } from '../features/songs';
 import { SyncContext } from '../features/syncStatus';
@@ -32,6 +33,7 @@ export function UserServicesProvider({
     bindContext(ChartPreferencesContext, services.chartPreferences),
     bindContext(DownloadsContext, services.downloads),
     bindContext(DraftsContext, services.drafts),
+    bindContext(LiveContext, services.live),
     bindContext(MembersContext, services.members),
     bindContext(PlaylistsContext, services.playlists),
     bindContext(SongsContext, services.songs),

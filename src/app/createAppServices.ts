@@ -67,7 +67,13 @@ export function createAppServices(platform: Platform): AppServices {
       return setPhase({ name: 'signedOut' });
     }
     setPhase({ name: 'starting' });
-    const userServices = await createUserServices({ platform, auth, session, onError: showError });
+    const userServices = await createUserServices({
+      platform,
+      auth,
+      session,
+      t: i18n.t,
+      onError: showError,
+    });
     applyUserSettings(userServices.account.store.getState());
     userServices.account.store.subscribe(applyUserSettings);
     setPhase({ name: 'signedIn', userServices });

@@ -1,3 +1,5 @@
+import type { TFunction } from 'i18next';
+
 import {
   type AccountService,
   type AuthService,
@@ -9,6 +11,7 @@ import { type BandsService, createBandsService } from '../features/bands';
 import { type ChartPreferencesService, createChartPreferencesService } from '../features/chartView';
 import { createDownloadsService, type DownloadsService } from '../features/downloads';
 import { createDraftsService, type DraftsService } from '../features/editor';
+import { createLiveService, type LiveService } from '../features/live';
 import { createPlaylistsService, type PlaylistsService } from '../features/playlists';
 import { createSongsService, type SongsService } from '../features/songs';
 import type { SyncService } from '../features/syncStatus';
@@ -25,6 +28,7 @@ export interface UserServices {
   chartPreferences: ChartPreferencesService;
   downloads: DownloadsService;
   drafts: DraftsService;
+  live: LiveService;
   members: MembersService;
   playlists: PlaylistsService;
   songs: SongsService;
@@ -36,6 +40,7 @@ interface UserServicesOptions {
   platform: Platform;
   auth: Pick<AuthService, 'signOut'>;
   session: AuthSession;
+  t: TFunction;
   /** Reports a failure of background work to the user. */
   onError: (error: unknown) => void;
 }
@@ -44,6 +49,7 @@ export async function createUserServices({
   platform,
   auth,
   session: { api, userId },
+  t,
   onError,
 }: UserServicesOptions): Promise<UserServices> {
   const { fileSystem } = platform;
@@ -64,10 +70,33 @@ export async function createUserServices({
   const scheduler = createSyncScheduler(
     createSyncSteps({ api, content, bands, downloads, drafts, profile }),
   );
+  const playlists = createPlaylistsService({
+    collection: collections.playlists,
+    replica: replicas.playlists,
+    userId,
+  });
+  const songs = createSongsService({
+    collection: collections.songs,
+    replica: replicas.songs,
+    userId,
+  });
+  const live = await createLiveService({
+    api,
+    platform,
+    storage,
+    scheduler,
+    bands,
+    playlists,
+    profile,
+    songs,
+    t,
+    onError: reportError,
+  });
   const stopSyncTriggers = startSyncTriggers({ platform, scheduler, queue, bands, profile });
 
   async function stopServices(): Promise<void> {
     isStopped = true;
+    live.stop();
     stopSyncTriggers();
     scheduler.stop();
     await storage.close();
@@ -90,13 +119,10 @@ export async function createUserServices({
     chartPreferences,
     downloads,
     drafts,
+    live,
     members: createMembersService(api, bands, userId),
-    playlists: createPlaylistsService({
-      collection: collections.playlists,
-      replica: replicas.playlists,
-      userId,
-    }),
-    songs: createSongsService({ collection: collections.songs, replica: replicas.songs, userId }),
+    playlists,
+    songs,
     sync: { content, scheduler },
     stop: stopServices,
   };

@@ -13,12 +13,14 @@ const TONE_COLORS = {
   inverse: { fill: 'text', content: 'background' },
 } as const satisfies Record<string, { fill: ColorName; content: ColorName }>;
 
-interface BannerProps {
+export interface BannerProps {
   message: string;
   icon?: IconSource;
   tone?: keyof typeof TONE_COLORS;
   action?: { label: string; onPress: () => void };
   trailing?: ReactNode;
+  /** Truncates the message, which keeps the height constant. */
+  isSingleLine?: boolean;
 }
 
 export function Banner({
@@ -27,13 +29,19 @@ export function Banner({
   tone = 'neutral',
   action,
   trailing,
+  isSingleLine = false,
 }: BannerProps): ReactElement {
   const colors = useColors();
   const { fill, content } = TONE_COLORS[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[fill] }]}>
       {icon && <Icon source={icon} color={content} size={sizes.smallIcon} />}
-      <AppText aria-live="polite" color={content} style={styles.message}>
+      <AppText
+        aria-live="polite"
+        color={content}
+        numberOfLines={isSingleLine ? 1 : undefined}
+        style={styles.message}
+      >
         {message}
       </AppText>
       {action && <TextButton label={action.label} color={content} onPress={action.onPress} />}

@@ -75,3 +75,9 @@ export function formatCalendarDate(
   const text = formatter.format(new Date(date));
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Formats ISO 8601 text or epoch milliseconds as a 24-hour time in the device's time zone. */
+export function formatClockTime(instant: string | number): string {
+  const date = new Date(instant);
+  return `${date.getHours()}:${String(date.getMinutes()).padStart(2, '0')}`;
+}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { PlaylistLiveActions } from '../features/live';
 import {
   PlaylistView,
   UnavailablePlaylistView,
@@ -17,6 +18,12 @@ export function PlaylistScreen({ navigation, route }: ScreenProps<'Playlist'>): 
   return (
     <PlaylistView
       playlist={playlist}
+      footer={
+        <PlaylistLiveActions
+          playlist={playlist}
+          onOpenSession={() => navigation.navigate('Live')}
+        />
+      }
       onBack={navigation.popToTop}
       onEdit={() => navigation.navigate('PlaylistEditor', { playlistId })}
       onCopy={() => navigation.navigate('PlaylistEditor', { templateId: playlistId })}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActiveBand } from '../features/bands';
+import { JoinByAddressButton } from '../features/live';
 import { SyncBanner } from '../features/pendingChanges';
 import { BandPlaylists } from '../features/playlists';
 import { TabScreenLayout } from './TabScreenLayout';
@@ -12,7 +13,10 @@ export function PlaylistsScreen(): ReactElement {
   const navigation = useNavigation();
   const band = useActiveBand();
   return (
-    <TabScreenLayout title={t('playlists.title')}>
+    <TabScreenLayout
+      title={t('playlists.title')}
+      action={<JoinByAddressButton onOpenSession={() => navigation.navigate('Live')} />}
+    >
       <SyncBanner />
       <BandPlaylists
         key={band.id}

@@ -14,6 +14,8 @@ export type RootStackParamList = {
   Account: undefined;
   BandAdmin: undefined;
   Downloads: undefined;
+  /** Shows the session that the device has joined. */
+  Live: undefined;
   Playlist: { playlistId: string };
   /** Creates a playlist if `playlistId` is absent, as a copy of `templateId` if that is given. */
   PlaylistEditor: { playlistId?: string; templateId?: string };

@@ -27,7 +27,15 @@ export function BandList({ activeBandId, onSelect }: BandListProps): ReactElemen
           key={band.id}
           leading={<Avatar name={band.name} />}
           title={band.name}
-          subtitle={t('bands.memberCount', { count: band.memberCount })}
+          subtitle={
+            band.isLive ? (
+              <AppText variant="caption" color="accent">
+                • {t('live.liveNow')}
+              </AppText>
+            ) : (
+              t('bands.memberCount', { count: band.memberCount })
+            )
+          }
           accessibilityHint={band.id === activeBandId ? t('bands.currentBand') : undefined}
           trailing={
             <>

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Song } from '../../api';
-import { type DisplayOptions, formatKey, getShapeKey } from '../../chart';
+import { type DisplayOptions, formatKey } from '../../chart';
 import { AppText } from '../../components';
 import { layoutStyles, spacing } from '../../theme';
 import { AnimatedSongIcon } from '../songs';
+import { KeyNotices } from './KeyNotices';
 
 interface ChartHeaderProps {
   song: Song;
@@ -35,7 +36,6 @@ function formatSummary(t: TFunction, { song, options }: ChartHeaderProps): strin
 
 export function ChartHeader({ song, options, bandKey }: ChartHeaderProps): ReactElement {
   const { t } = useTranslation();
-  const shapeKey = formatKey(getShapeKey(options), options.notation);
   return (
     <View style={styles.header}>
       <AnimatedSongIcon song={song} size={ICON_SIZE} displayKey={options.displayKey} />
@@ -51,19 +51,7 @@ export function ChartHeader({ song, options, bandKey }: ChartHeaderProps): React
         <AppText testID="chartSummary" variant="value" color="textSecondary" style={styles.summary}>
           {formatSummary(t, { song, options })}
         </AppText>
-        {bandKey !== undefined && bandKey !== options.displayKey && (
-          <AppText variant="value" color="accent" style={styles.summary}>
-            {t('chartView.personalKey', {
-              key: formatKey(options.displayKey, options.notation),
-              bandKey: formatKey(bandKey, options.notation),
-            })}
-          </AppText>
-        )}
-        {options.capo > 0 && options.mode === 'chords' && (
-          <AppText variant="value" color="accent" style={styles.summary}>
-            {t('chartView.capoShapes', { fret: options.capo, shapeKey })}
-          </AppText>
-        )}
+        <KeyNotices options={options} bandKey={bandKey} />
       </View>
     </View>
   );

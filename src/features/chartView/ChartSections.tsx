@@ -10,7 +10,8 @@ import {
 import { useColors } from '../../theme';
 import { ChartSectionView } from './ChartSectionView';
 import { createChartStyles, getLineHeightEm } from './chartStyles';
-import type { SetRowHeight } from './useScrollAnchor';
+import type { SetRowHeight } from './scrollController';
+import { isPlayableSection } from './sectionFocus';
 
 interface ChartSectionsProps {
   chart: Chart;
@@ -18,6 +19,8 @@ interface ChartSectionsProps {
   textSize: number;
   topLineIndex: number;
   setRowHeight: SetRowHeight;
+  activeSectionId: string | null;
+  onSectionPress?: (sectionId: string) => void;
 }
 
 /** The last line that can be visible, assuming that no line wraps. */
@@ -39,10 +42,16 @@ export function ChartSections({
   textSize,
   topLineIndex,
   setRowHeight,
+  activeSectionId,
+  onSectionPress,
 }: ChartSectionsProps): ReactElement[] {
   const colors = useColors();
   const windowHeight = useWindowDimensions().height;
   const styles = useMemo(() => createChartStyles(textSize, colors), [textSize, colors]);
+  const activeStyles = useMemo(
+    () => createChartStyles(textSize, { ...colors, background: colors.accentSurface }),
+    [textSize, colors],
+  );
   const displayChart = useMemo(() => createDisplayChart(chart, options), [chart, options]);
   const deferredStyles = useDeferredValue(styles);
   const deferredSections = useDeferredValue(displayChart).sections;
@@ -53,11 +62,15 @@ export function ChartSections({
   return displayChart.sections.map((section, index) => {
     const isVisible = section.lineEnd > topLineIndex && section.lineStart <= bottomLineIndex;
     const deferredSection = isVisible || hasNewBody ? undefined : deferredSections[index];
+    const isActive = section.id === activeSectionId;
+    const inactiveStyles = deferredSection ? deferredStyles : styles;
     return (
       <ChartSectionView
         key={section.id}
         section={deferredSection ?? section}
-        styles={deferredSection ? deferredStyles : styles}
+        styles={isActive ? activeStyles : inactiveStyles}
+        isActive={isActive}
+        onPress={isPlayableSection(section) ? onSectionPress : undefined}
         notation={options.notation}
         setRowHeight={setRowHeight}
       />

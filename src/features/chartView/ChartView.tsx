@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import { type DisplayOptions, type Notation, parseChart } from '../../chart';
 import { usePlatform } from '../../platform';
@@ -7,6 +8,7 @@ import { layoutStyles, sizes, spacing } from '../../theme';
 import { useUser } from '../auth';
 import { ChartSections } from './ChartSections';
 import { MeasuredRow } from './MeasuredRow';
+import { findFocusLineIndex, type SectionFocus } from './sectionFocus';
 import { useScrollAnchor } from './useScrollAnchor';
 
 interface ChartViewProps {
@@ -14,6 +16,7 @@ interface ChartViewProps {
   options: DisplayOptions;
   /** Scrolls with the chart. */
   header: ReactNode;
+  focus?: SectionFocus;
 }
 
 // The other rows use their line index, which starts at 0.
@@ -21,26 +24,34 @@ const HEADER_ROW_ID = -1;
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
 /** The scrolling chart. Keeps the screen awake while it is mounted. */
-export function ChartView({ song, options, header }: ChartViewProps): ReactElement {
+export function ChartView({ song, options, header, focus }: ChartViewProps): ReactElement {
   const { wakeLock } = usePlatform();
   const textSize = useUser(user => user.textSize);
   const windowWidth = useWindowDimensions().width;
   const chart = useMemo(() => parseChart(song.body, song.notation), [song.body, song.notation]);
   const layoutKey = JSON.stringify([options, textSize, windowWidth]);
-  const { scrollViewRef, topRowId, setRowHeight, handleScroll, handleDragStart } =
-    useScrollAnchor(layoutKey);
+  const { scrollViewRef, topRowId, controller } = useScrollAnchor(layoutKey);
+  const { setRowHeight } = controller;
+  const { sectionId = null, scrollKey = null, onSectionPress, onManualScroll } = focus ?? {};
+  const focusRowId = findFocusLineIndex(chart, sectionId) ?? HEADER_ROW_ID;
 
   useEffect(() => wakeLock.acquire(), [wakeLock]);
+  useEffect(() => {
+    if (scrollKey !== null) controller.scrollToRow(focusRowId);
+  }, [controller, focusRowId, scrollKey]);
 
   return (
-    <ScrollView
+    <Animated.ScrollView
       ref={scrollViewRef}
       testID="chart"
       style={layoutStyles.fill}
       contentContainerStyle={styles.content}
       scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
-      onScroll={handleScroll}
-      onScrollBeginDrag={handleDragStart}
+      onScroll={({ nativeEvent }) => {
+        // A screen reader, a keyboard and a mouse wheel scroll without a drag.
+        if (controller.trackScroll(nativeEvent)) onManualScroll?.();
+      }}
+      onScrollBeginDrag={controller.startDrag}
     >
       <MeasuredRow rowId={HEADER_ROW_ID} setRowHeight={setRowHeight}>
         {header}
@@ -51,8 +62,10 @@ export function ChartView({ song, options, header }: ChartViewProps): ReactEleme
         setRowHeight={setRowHeight}
         options={options}
         topLineIndex={topRowId}
+        activeSectionId={sectionId}
+        onSectionPress={onSectionPress}
       />
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }
 

@@ -1,7 +1,7 @@
 import { type PropsWithChildren, type ReactElement, useLayoutEffect } from 'react';
 import { View } from 'react-native';
 
-import type { SetRowHeight } from './useScrollAnchor';
+import type { SetRowHeight } from './scrollController';
 
 interface MeasuredRowProps extends PropsWithChildren {
   rowId: number;

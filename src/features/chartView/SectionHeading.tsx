@@ -4,11 +4,21 @@ import { View } from 'react-native';
 import { AppText } from '../../components';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 
-export function SectionHeading({ name }: { name: string }): ReactElement {
+interface SectionHeadingProps {
+  name: string;
+  isActive: boolean;
+}
+
+export function SectionHeading({ name, isActive }: SectionHeadingProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.heading}>
-      <AppText role="heading" variant="label" color="textSecondary" style={styles.name}>
+      <AppText
+        role="heading"
+        variant="label"
+        color={isActive ? 'accent' : 'textSecondary'}
+        style={styles.name}
+      >
         {name}
       </AppText>
       <View style={styles.rule} />

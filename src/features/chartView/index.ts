@@ -17,3 +17,5 @@ export * from './ChartSample';
 export * from './NoteNamesRow';
 export * from './TextSizeRow';
 export * from './useChartDisplay';
+export * from './KeyNotices';
+export { isPlayableSection, type SectionFocus } from './sectionFocus';

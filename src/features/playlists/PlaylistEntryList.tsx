@@ -4,23 +4,26 @@ import { useTranslation } from 'react-i18next';
 
 import type { Playlist, PlaylistSection } from '../../api';
 import { AppText, ListRow, SectionLabel } from '../../components';
-import { usePlaylistEntries } from './contexts';
 import type { PlaylistEntry } from './playlistEntries';
 import { PlaylistEntryRow } from './PlaylistEntryRow';
 
 interface PlaylistEntryListProps {
   playlist: Playlist;
-  header: ReactElement;
+  entries: PlaylistEntry[];
+  /** The entry to mark as the current song. */
+  currentIndex?: number;
+  header?: ReactElement;
   onOpenItem: (itemId: string) => void;
 }
 
 export function PlaylistEntryList({
   playlist,
+  entries,
+  currentIndex,
   header,
   onOpenItem,
 }: PlaylistEntryListProps): ReactElement {
   const { t } = useTranslation();
-  const entries = usePlaylistEntries(playlist);
   const rows = playlist.sections.flatMap(section => [
     section,
     ...entries.filter(entry => entry.section === section),
@@ -28,7 +31,13 @@ export function PlaylistEntryList({
 
   function renderRow(row: PlaylistSection | PlaylistEntry): ReactElement {
     if ('item' in row)
-      return <PlaylistEntryRow entry={row} onPress={() => onOpenItem(row.item.id)} />;
+      return (
+        <PlaylistEntryRow
+          entry={row}
+          isCurrent={row.index === currentIndex}
+          onPress={() => onOpenItem(row.item.id)}
+        />
+      );
     return (
       <>
         <SectionLabel>{row.name}</SectionLabel>

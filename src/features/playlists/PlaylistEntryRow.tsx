@@ -1,14 +1,17 @@
 import CircleOff from 'lucide-react-native/icons/circle-off';
+import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Icon, ListRow } from '../../components';
+import { sizes } from '../../theme';
 import { KeyLabel, SongIcon } from '../songs';
 import { getBandKey, type PlaylistEntry } from './playlistEntries';
 
 interface PlaylistEntryRowProps {
   entry: PlaylistEntry;
+  isCurrent: boolean;
   onPress: () => void;
 }
 
@@ -16,14 +19,19 @@ const ICON_SIZE = 36;
 
 export function PlaylistEntryRow({
   entry: { item, song, index },
+  isCurrent,
   onPress,
 }: PlaylistEntryRowProps): ReactElement {
   const { t } = useTranslation();
   const leading = (
     <>
-      <AppText variant="value" color="textSecondary" style={styles.position}>
-        {index + 1}
-      </AppText>
+      {isCurrent ? (
+        <Icon source={Play} color="accent" size={sizes.smallIcon} />
+      ) : (
+        <AppText variant="value" color="textSecondary" style={styles.position}>
+          {index + 1}
+        </AppText>
+      )}
       <View style={styles.icon}>
         {song ? (
           <SongIcon song={song} size={ICON_SIZE} displayKey={getBandKey(item, song)} />
@@ -36,6 +44,7 @@ export function PlaylistEntryRow({
   return (
     <ListRow
       testID="playlistEntry"
+      aria-selected={isCurrent}
       leading={leading}
       title={
         song?.title ?? <AppText color="textTertiary">{t('playlists.deletedSong.title')}</AppText>
@@ -47,6 +56,6 @@ export function PlaylistEntryRow({
 }
 
 const styles = StyleSheet.create({
-  position: { minWidth: 18 },
+  position: { minWidth: sizes.smallIcon },
   icon: { width: ICON_SIZE, alignItems: 'center' },
 });

@@ -1,5 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Playlist } from '../../api';
@@ -7,14 +7,16 @@ import { Button, IconButton, Screen, ScreenHeader, ScreenTitle } from '../../com
 import { useLanguage, formatCalendarDate, isSameYear } from '../../i18n';
 import { useCanEdit } from '../bands';
 import { DownloadSwitchRow } from '../downloads';
+import { usePlaylistEntries } from './contexts';
 import { FooterButtons } from './FooterButtons';
-import { countPlaylistItems } from './playlistEntries';
 import { PlaylistEntryList } from './PlaylistEntryList';
 import { PlaylistMenu } from './PlaylistMenu';
 import { useToday } from './useToday';
 
 interface PlaylistViewProps {
   playlist: Playlist;
+  /** The actions below the songs. A template has its own. */
+  footer: ReactNode;
   onBack: () => void;
   onEdit: () => void;
   onCopy: () => void;
@@ -23,6 +25,7 @@ interface PlaylistViewProps {
 
 export function PlaylistView({
   playlist,
+  footer,
   onBack,
   onEdit,
   onCopy,
@@ -31,12 +34,13 @@ export function PlaylistView({
   const { t } = useTranslation();
   const language = useLanguage();
   const canEdit = useCanEdit(playlist.bandId);
+  const entries = usePlaylistEntries(playlist);
   const dateFormat = isSameYear(playlist.date, useToday()) ? 'long' : 'longWithYear';
   const details = [
     playlist.isTemplate
       ? t('playlists.template')
       : formatCalendarDate(playlist.date, language, dateFormat),
-    t('songs.songCount', { count: countPlaylistItems(playlist.sections) }),
+    t('songs.songCount', { count: entries.length }),
   ];
   const listHeader = (
     <>
@@ -55,7 +59,13 @@ export function PlaylistView({
           </>
         )}
       </ScreenHeader>
-      <PlaylistEntryList playlist={playlist} header={listHeader} onOpenItem={onOpenItem} />
+      <PlaylistEntryList
+        playlist={playlist}
+        entries={entries}
+        header={listHeader}
+        onOpenItem={onOpenItem}
+      />
+      {!playlist.isTemplate && footer}
       {canEdit && playlist.isTemplate && (
         <FooterButtons>
           <Button label={t('playlists.useTemplate')} onPress={onCopy} />

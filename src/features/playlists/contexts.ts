@@ -1,7 +1,7 @@
 import { createContext, useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import type { Playlist } from '../../api';
+import type { Playlist, Song } from '../../api';
 import { useRequiredContext } from '../../utils/useRequiredContext';
 import { useSongsService } from '../songs';
 import { groupPlaylists, type PlaylistGroups } from './groupPlaylists';
@@ -32,9 +32,13 @@ export function useHasLoadedPlaylists(bandId: string): boolean {
   return useStore(usePlaylistsService().replicaStore, state => state.loadedBandIds.has(bandId));
 }
 
-export function usePlaylistEntries(playlist: Playlist): PlaylistEntry[] {
-  const songsById = useStore(useSongsService().store, state => state.items);
-  return useMemo(() => listPlaylistEntries(playlist, songsById), [playlist, songsById]);
+/** Joins the items with `songs`, which defaults to the songs of this device. */
+export function usePlaylistEntries(playlist: Playlist, songs?: readonly Song[]): PlaylistEntry[] {
+  const storedSongs = useStore(useSongsService().store, state => state.items);
+  return useMemo(() => {
+    const songsById = songs ? new Map(songs.map(song => [song.id, song])) : storedSongs;
+    return listPlaylistEntries(playlist, songsById);
+  }, [playlist, songs, storedSongs]);
 }
 
 /** Returns the playlists and templates that hold the song. */

@@ -1,15 +1,26 @@
 import { memo, type ReactElement } from 'react';
 
-import { ChartHeader, ChartView } from '../../chartView';
+import { ChartHeader, ChartView, KeyNotices, type SectionFocus } from '../../chartView';
 import { type ItemSongProps, useItemDisplay } from './useItemDisplay';
 
-export const ItemChart = memo(function ItemChart({ item, song }: ItemSongProps): ReactElement {
+export type ChartHeaderVariant = 'full' | 'keys' | 'none';
+
+interface ItemChartProps extends ItemSongProps {
+  headerVariant: ChartHeaderVariant;
+  focus?: SectionFocus;
+}
+
+export const ItemChart = memo(function ItemChart({
+  item,
+  song,
+  headerVariant,
+  focus,
+}: ItemChartProps): ReactElement {
   const { options, bandKey } = useItemDisplay({ item, song });
-  return (
-    <ChartView
-      song={song}
-      options={options}
-      header={<ChartHeader song={song} options={options} bandKey={bandKey} />}
-    />
-  );
+  const headers = {
+    full: <ChartHeader song={song} options={options} bandKey={bandKey} />,
+    keys: <KeyNotices options={options} bandKey={bandKey} />,
+    none: null,
+  };
+  return <ChartView song={song} options={options} header={headers[headerVariant]} focus={focus} />;
 });

@@ -1,18 +1,18 @@
-import SkipBack from 'lucide-react-native/icons/skip-back';
-import SkipForward from 'lucide-react-native/icons/skip-forward';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { formatKey } from '../../../chart';
-import { AppText, IconButton } from '../../../components';
+import { AppText } from '../../../components';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 import { useUser } from '../../auth';
 import { getBandKey } from '../playlistEntries';
+import { PagerButtons } from './PagerButtons';
 import type { PagerState } from './usePagerState';
 
 /** The position in the playlist and the next song, between the previous and next buttons. */
-export function PagerControlBar({ entries, index, selectIndex }: PagerState): ReactElement {
+export function PagerControlBar(state: PagerState): ReactElement {
+  const { entries, index } = state;
   const { t } = useTranslation();
   const styles = useStyles();
   const notation = useUser(user => user.notation);
@@ -22,39 +22,31 @@ export function PagerControlBar({ entries, index, selectIndex }: PagerState): Re
 
   return (
     <View style={styles.bar}>
-      <IconButton
-        icon={SkipBack}
-        label={t('playlists.pager.previousSong')}
-        isDisabled={index === 0}
-        onPress={() => selectIndex(index - 1)}
-      />
-      <View accessible aria-live="polite" style={styles.status}>
-        <AppText
-          variant="label"
-          color="textSecondary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          align="center"
-        >
-          {position} · {entries[index]?.section.name}
-        </AppText>
-        <View style={styles.nextSong}>
-          <AppText variant="caption" numberOfLines={1} style={styles.nextTitle}>
-            {nextEntry ? t('playlists.pager.next', { song: nextTitle }) : t('playlists.pager.last')}
+      <PagerButtons {...state}>
+        <View accessible aria-live="polite" style={styles.status}>
+          <AppText
+            variant="label"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+            align="center"
+          >
+            {position} · {entries[index]?.section.name}
           </AppText>
-          {nextEntry?.song && (
-            <AppText variant="chord" color="accent" style={styles.nextKey}>
-              {formatKey(getBandKey(nextEntry.item, nextEntry.song), notation)}
+          <View style={styles.nextSong}>
+            <AppText variant="caption" numberOfLines={1} style={styles.nextTitle}>
+              {nextEntry
+                ? t('playlists.pager.next', { song: nextTitle })
+                : t('playlists.pager.last')}
             </AppText>
-          )}
+            {nextEntry?.song && (
+              <AppText variant="chord" color="accent" style={styles.nextKey}>
+                {formatKey(getBandKey(nextEntry.item, nextEntry.song), notation)}
+              </AppText>
+            )}
+          </View>
         </View>
-      </View>
-      <IconButton
-        icon={SkipForward}
-        label={t('playlists.pager.nextSong')}
-        isDisabled={!nextEntry}
-        onPress={() => selectIndex(index + 1)}
-      />
+      </PagerButtons>
     </View>
   );
 }

@@ -4,7 +4,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen } from '../../../components';
-import { ItemChart } from './ItemChart';
+import type { SectionFocus } from '../../chartView';
+import { type ChartHeaderVariant, ItemChart } from './ItemChart';
 import { ItemToolbar } from './ItemToolbar';
 import { SwipePager } from './SwipePager';
 import { type PagerOptions, type PagerState, usePagerState } from './usePagerState';
@@ -13,12 +14,17 @@ interface PlaylistPagerProps extends PagerOptions {
   renderHeader: (state: PagerState) => ReactNode;
   /** Renders the bar between the chart and the toolbar. */
   renderControlBar: (state: PagerState) => ReactNode;
+  /** What each chart shows above its first line. */
+  chartHeaderVariant?: ChartHeaderVariant;
+  focus?: SectionFocus & { itemId: string };
 }
 
 /** The charts of a playlist, one to a page. The owner holds the current `itemId`. */
 export function PlaylistPager({
   renderHeader,
   renderControlBar,
+  chartHeaderVariant = 'full',
+  focus,
   ...options
 }: PlaylistPagerProps): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +46,13 @@ export function PlaylistPager({
 
   const pages = state.entries.map(({ item, song }) =>
     song ? (
-      <ItemChart key={item.id} item={item} song={song} />
+      <ItemChart
+        key={item.id}
+        item={item}
+        song={song}
+        headerVariant={chartHeaderVariant}
+        focus={item.id === focus?.itemId ? focus : undefined}
+      />
     ) : (
       <EmptyState
         key={item.id}

@@ -1,11 +1,13 @@
 import { useEffect, useRef } from 'react';
 
-import type { Playlist } from '../../../api';
+import type { Playlist, Song } from '../../../api';
 import { usePlaylistEntries } from '../contexts';
 import type { PlaylistEntry } from '../playlistEntries';
 
 export interface PagerOptions {
   playlist: Playlist;
+  /** Replaces the songs of this device. */
+  songs?: readonly Song[];
   itemId: string;
   onItemChange: (itemId: string) => void;
 }
@@ -18,8 +20,8 @@ export interface PagerState {
 }
 
 /** If a sync removes the item `itemId`, selects the item that now has its index. */
-export function usePagerState({ playlist, itemId, onItemChange }: PagerOptions): PagerState {
-  const entries = usePlaylistEntries(playlist);
+export function usePagerState({ playlist, songs, itemId, onItemChange }: PagerOptions): PagerState {
+  const entries = usePlaylistEntries(playlist, songs);
   const previousIndex = useRef(0);
   const fallbackIndex = Math.max(0, Math.min(previousIndex.current, entries.length - 1));
   const index = entries.find(entry => entry.item.id === itemId)?.index ?? fallbackIndex;

@@ -6,6 +6,7 @@ import common from './common.json';
 import downloads from './downloads.json';
 import editor from './editor.json';
 import errors from './errors.json';
+import live from './live.json';
 import pendingChanges from './pendingChanges.json';
 import playlists from './playlists.json';
 import settings from './settings.json';
@@ -20,6 +21,7 @@ export const cs = {
   downloads,
   editor,
   errors,
+  live,
   pendingChanges,
   playlists,
   settings,
