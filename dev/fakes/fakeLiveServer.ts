@@ -66,7 +66,7 @@ export function createFakeLiveServer(): FakeLiveServer {
       emitSession('takeover');
       return { session: getSession(), error: null };
     }
-    const isLeader = getSession()?.leaderId === user.id;
+    const isLeader = user.id === (leadership.leaderId ?? state.getSession().leaderId);
     const { session, error } = state.handleRequest({ name, payload }, { isLeader });
     return { session: session && { ...session, ...leadership }, error };
   }

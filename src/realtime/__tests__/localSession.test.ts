@@ -172,6 +172,19 @@ describe('reconnection', () => {
     expect(contents).toEqual([]);
   });
 
+  it('resumes a previous session with its followers', async () => {
+    const host = await startHost();
+    const follower = await joinHost(host);
+    const previousSession = { id: host.session.id, seq: 7, startedAt: '2027-01-01T10:00:00Z' };
+
+    host.transport.close();
+    await startHost({ lan: host.lan, previousSession });
+    await jest.advanceTimersByTimeAsync(1_000);
+
+    const result = follower.transport.request('join_session', { sessionId: host.session.id });
+    expect(await result).toMatchObject({ ...previousSession, state: 'live' });
+  });
+
   it('ends the session and leaves no timer when the host closes', async () => {
     const host = await startHost();
     const follower = await joinHost(host);

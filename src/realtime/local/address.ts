@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { AppError } from '../../i18n';
 import type { TcpAddress } from '../../platform';
 
-/** Unassigned by IANA, and below the ephemeral ranges of iOS and Android. */
+/** Below the ephemeral ranges of iOS and Android. */
 export const DEFAULT_PORT = 27_460;
 
 const ADDRESS_PATTERN = /^(\d+(?:\.\d+){3})(?::(\d+))?$/;

@@ -32,6 +32,8 @@ interface HostOptions extends Pick<LiveSession, 'currentItem' | 'plannedEnd'> {
   band: Pick<Band, 'id' | 'localSecret'>;
   leader: Pick<User, 'id' | 'displayName'>;
   content: LiveContent;
+  /** Resumes this session after a restart of the app, so that its followers reconnect. */
+  previousSession?: Pick<LiveSession, 'id' | 'seq' | 'startedAt'>;
   clock?: Clock;
 }
 
@@ -39,8 +41,9 @@ export function createLocalSession(
   options: Omit<HostOptions, 'platform'>,
   clock: Clock,
 ): LiveSession {
+  const { previousSession } = options;
   return {
-    id: createUuid(),
+    id: previousSession?.id ?? createUuid(),
     bandId: options.band.id,
     playlistId: options.content.playlist.id,
     leaderId: options.leader.id,
@@ -48,9 +51,9 @@ export function createLocalSession(
     projectorId: '',
     state: 'live',
     currentItem: options.currentItem,
-    seq: 0,
+    seq: previousSession?.seq ?? 0,
     plannedEnd: options.plannedEnd,
-    startedAt: new Date(clock.now()).toISOString(),
+    startedAt: previousSession?.startedAt ?? new Date(clock.now()).toISOString(),
     isBlank: false,
     canTakeOver: false,
   };
