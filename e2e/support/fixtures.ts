@@ -29,7 +29,7 @@ interface Fixtures {
 }
 
 // Chromium logs each refused or failed request, although the app handles them.
-const FAILED_REQUEST_MESSAGE = /^Failed to load resource/;
+const FAILED_REQUEST_MESSAGE = /^(Failed to load resource|WebSocket connection to .* failed)/;
 
 function collectErrors(context: BrowserContext, errors: string[]): void {
   context.on('weberror', webError =>
