@@ -1,3 +1,4 @@
+import math
 import os
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
@@ -12,6 +13,7 @@ from kvinta.bands.models import MembershipRow, Role
 from kvinta.main import create_app
 from kvinta.rate_limits.models import AttemptRow
 from kvinta.settings import Settings
+from tests.clock import FakeClock
 from tests.factories import (
     SECRET_KEY,
     create_band,
@@ -44,10 +46,35 @@ def mailer():
 
 
 @pytest.fixture(scope="session")
-def app(database_url, mailer):
-    return create_app(
-        Settings(database_url=database_url, secret_key=SECRET_KEY, password_hash_rounds=4), mailer
-    )
+def clock():
+    return FakeClock()
+
+
+@pytest.fixture(scope="session", autouse=True)
+def disable_periodic_checks():
+    """Tests run the live monitor's checks explicitly."""
+    with pytest.MonkeyPatch.context() as monkeypatch:
+        monkeypatch.setattr("kvinta.live.monitor.CHECK_INTERVAL_SECONDS", math.inf)
+        yield
+
+
+@pytest.fixture(scope="session")
+def create_test_app(database_url, mailer, clock):
+    def create_app_with_settings(redis_url=None):
+        settings = Settings(
+            database_url=database_url,
+            secret_key=SECRET_KEY,
+            password_hash_rounds=4,
+            redis_url=redis_url,
+        )
+        return create_app(settings, mailer, clock)
+
+    return create_app_with_settings
+
+
+@pytest.fixture(scope="session")
+def app(create_test_app):
+    return create_test_app()
 
 
 @pytest.fixture(scope="session")

@@ -115,6 +115,11 @@ def put_playlist(user, playlist, **overrides):
     return user.put(f"/playlists/{playlist['id']}", json=body)
 
 
+def delete_playlist(user, playlist):
+    response = user.delete(f"/playlists/{playlist['id']}", params=build_change(playlist))
+    return response.raise_for_status().json()
+
+
 def list_playlists(user, band):
     return user.get("/playlists", params={"bandId": band["id"]}).raise_for_status().json()
 

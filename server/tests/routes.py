@@ -53,6 +53,12 @@ PLAYLIST_ITEM = {"id": generate_id(), "songId": "$song_id", "keyOverride": "A"}
 PLAYLIST_SECTION = {"id": generate_id(), "name": "Opening", "items": [PLAYLIST_ITEM]}
 PLAYLIST = PLAYLIST_CONTENT | {"isTemplate": False, "sections": [PLAYLIST_SECTION]}
 PLAYLIST_CHANGE = WRITE | {"baseVersionId": "$playlist_version_id"}
+LIVE_SESSION = {
+    "id": "$new_id",
+    "playlistId": "$playlist_id",
+    "plannedEnd": "2100-01-01T00:00:00Z",
+    "currentItem": {"sectionIdx": 0, "itemIdx": 0, "itemId": "$new_id", "songSectionId": "verse-1"},
+}
 
 ROUTES = {
     "GET /health": Route((200, 200, 200, 200, 200)),
@@ -88,6 +94,8 @@ ROUTES = {
         (401, 403, 403, 200, 200), PLAYLIST_PATH, body=PLAYLIST | PLAYLIST_CHANGE
     ),
     "DELETE /playlists/{id}": Route((401, 403, 403, 200, 200), PLAYLIST_PATH, PLAYLIST_CHANGE),
+    "POST /live-sessions": Route((401, 403, 403, 201, 201), body=LIVE_SESSION),
+    "GET /bands/{id}/live-session": Route((401, 403, 200, 200, 200), BAND_PATH),
 }
 
 

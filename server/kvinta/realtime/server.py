@@ -17,7 +17,8 @@ from kvinta.schemas import ApiSchema
 PING_INTERVAL_SECONDS = 5
 PING_TIMEOUT_SECONDS = 5
 REDIS_CHANNEL = "kvinta"
-REDIS_CONNECT_TIMEOUT_SECONDS = 1
+# An acknowledgement waits for its events to be published, also when Redis does not respond.
+REDIS_TIMEOUT_SECONDS = 0.5
 
 SchemaT = TypeVar("SchemaT", bound=ApiSchema)
 
@@ -71,5 +72,8 @@ def refuse_handshake_on_error() -> Iterator[None]:
 
 
 def _create_redis_manager(redis_url: str) -> AsyncRedisManager:
-    options = {"socket_connect_timeout": REDIS_CONNECT_TIMEOUT_SECONDS}
+    options = {
+        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+        "socket_timeout": REDIS_TIMEOUT_SECONDS,
+    }
     return AsyncRedisManager(redis_url, channel=REDIS_CHANNEL, redis_options=options)
