@@ -52,7 +52,8 @@ export function getActiveSection(page: Page): Locator {
 function getArrivalTimeMs(text: string): number | null {
   const section = document.querySelector('[data-testid=currentPage] [data-testid=activeSection]');
   const chartBox = section?.closest('[data-testid=chart]')?.getBoundingClientRect();
-  if (!section?.textContent?.includes(text) || !chartBox) return null;
+  // The chart joins words with non-breaking spaces.
+  if (!section?.textContent?.replace(/\s/g, ' ').includes(text) || !chartBox) return null;
   const distance = Math.hypot(chartBox.left, section.getBoundingClientRect().top - chartBox.top);
   return distance <= 1 ? Date.now() : null;
 }

@@ -1,1 +1,2 @@
 export * from './PlaylistEditor';
+export { insertSongsAfter, setKeyOverride } from './sectionEdits';

@@ -31,11 +31,24 @@ export function renameSection(sections: Sections, sectionId: string, name: strin
   return sections.map(section => (section.id === sectionId ? { ...section, name } : section));
 }
 
+function createItems(songIds: string[]): PlaylistItem[] {
+  return songIds.map(songId => ({ id: createUuid(), songId, keyOverride: null }));
+}
+
 export function addSongs(sections: Sections, sectionId: string, songIds: string[]): Sections {
-  const newItems = songIds.map(songId => ({ id: createUuid(), songId, keyOverride: null }));
+  const newItems = createItems(songIds);
   return sections.map(section =>
     section.id === sectionId ? { ...section, items: [...section.items, ...newItems] } : section,
   );
+}
+
+export function insertSongsAfter(sections: Sections, itemId: string, songIds: string[]): Sections {
+  return sections.map(section => ({
+    ...section,
+    items: section.items.flatMap(item =>
+      item.id === itemId ? [item, ...createItems(songIds)] : [item],
+    ),
+  }));
 }
 
 export function findItem(sections: Sections, itemId: string): PlaylistItem | undefined {

@@ -52,6 +52,7 @@ it('sends pending edits before it starts a session', async () => {
   await pressOverlayButton('End session');
   http.routes[PLAYLIST_WRITE] = ({ body }) => ({ body: { item: body, conflict: null } });
   http.requests.length = 0;
+  fireEvent.press(screen.getByRole('radio', { name: 'Internet' }));
 
   await pressOverlayButton('Start live session');
 

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { limits, type Playlist, type PlaylistItem } from '../../../api';
 import { Button, useErrorToast } from '../../../components';
+import { insertSongsAfter } from '../../playlistEditor';
 import { countPlaylistItems, usePlaylistsService } from '../../playlists';
 import { SongPickerSheet, useBandSongs } from '../../songs';
-import { insertSongsAfter } from './playlistEdits';
 
 interface AddSongsButtonProps {
   playlist: Playlist;
@@ -25,7 +25,7 @@ export function AddSongsButton({ playlist, currentItem }: AddSongsButtonProps): 
   };
 
   function addSongs(songIds: string[]): void {
-    const sections = insertSongsAfter(playlist.sections, currentItem, songIds);
+    const sections = insertSongsAfter(playlist.sections, currentItem.id, songIds);
     updatePlaylist(playlist, { sections }).catch(showError);
   }
 

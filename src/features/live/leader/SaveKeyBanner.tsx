@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Playlist } from '../../../api';
 import { formatKey } from '../../../chart';
 import { Banner, showToast, useErrorToast } from '../../../components';
+import { setKeyOverride } from '../../playlistEditor';
 import { type ItemSongProps, useItemDisplay, usePlaylistsService } from '../../playlists';
-import { replaceItem } from './playlistEdits';
 
 /** Offers to make the leader's personal key the item's key for the whole band. */
 export function SaveKeyBanner({
@@ -23,7 +23,7 @@ export function SaveKeyBanner({
   async function saveKey(): Promise<void> {
     const keyOverride = options.displayKey === song.key ? null : options.displayKey;
     await updatePlaylist(playlist, {
-      sections: replaceItem(playlist.sections, item.id, [{ ...item, keyOverride }]),
+      sections: setKeyOverride(playlist.sections, item.id, keyOverride),
     });
     keyShiftStore.setState({ [item.id]: 0 });
     showToast(t('live.saveKey.done', { key }));

@@ -14,7 +14,7 @@ export function startLocalDiscovery(
   function setBrowsing(isEnabled: boolean): void {
     stopBrowsing?.();
     stopBrowsing = null;
-    store.setState({ localSessions: [] });
+    if (store.getState().localSessions.length > 0) store.setState({ localSessions: [] });
     const band = getActiveBand(bands.store.getState());
     if (!band || !isEnabled) return;
     stopBrowsing = browseLocalSessions(platform, band, localSessions =>
