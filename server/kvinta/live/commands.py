@@ -1,4 +1,5 @@
 from datetime import datetime
+from functools import cached_property
 from uuid import UUID
 
 from sqlmodel import Session, select
@@ -9,10 +10,12 @@ from kvinta.errors import LeaderConnectedError, NotLeaderError, SessionEndedErro
 from kvinta.live.deadlines import LEADER_TIMEOUT, build_takeover_condition, check_planned_end
 from kvinta.live.events import end_live_session, queue_session_updated
 from kvinta.live.models import LiveSessionRow, LiveState
+from kvinta.live.positions import store_position
 from kvinta.live.queries import build_live_session, lock_live_session
 from kvinta.live.schemas import LiveSession, PositionEvent, SessionReference, SessionUpdate
 from kvinta.projector.events import queue_slide
 from kvinta.realtime.band_events import queue_band_event
+from kvinta.users.models import UserRow
 
 
 class LiveCommands:
@@ -20,7 +23,7 @@ class LiveCommands:
 
     def __init__(self, session: Session, login_id: UUID, now: datetime) -> None:
         self._session = session
-        self._user = get_login_user(session, login_id)
+        self._login_id = login_id
         self._now = now
 
     def join_session(self, event: SessionReference) -> LiveSession:
@@ -30,13 +33,11 @@ class LiveCommands:
 
     def publish_position(self, event: PositionEvent) -> LiveSession:
         """An unknown `item_id` is accepted: the playlist edit that adds it can arrive later."""
+        if live_session := store_position(self._session, self._login_id, event, self._now):
+            return live_session
+        # Raise the reason for the rejection. If there is none, `event.seq` is stale.
         row = self._lock_as_leader(event.session_id)
         _reject_ended_session(row)
-        if event.seq > row.seq:
-            queue_band_event(self._session, row.band_id, "position", event)
-            row.sqlmodel_update(event.model_dump(exclude={"session_id"}))
-            row.last_activity_at = self._now
-            queue_slide(self._session, row)
         return build_live_session(self._session, row)
 
     def update_session(self, event: SessionUpdate) -> LiveSession:
@@ -73,6 +74,10 @@ class LiveCommands:
         live_session = build_live_session(self._session, row)
         queue_band_event(self._session, row.band_id, "takeover", live_session)
         return live_session
+
+    @cached_property
+    def _user(self) -> UserRow:
+        return get_login_user(self._session, self._login_id)
 
     def _lock_as_leader(self, session_id: UUID) -> LiveSessionRow:
         row = lock_live_session(self._session, session_id)

@@ -11,12 +11,11 @@ from uuid import UUID
 from sqlalchemy import ColumnElement
 from sqlmodel import Session, col, func, select, update
 
-from kvinta.bands.access import EDITOR_ROLES
-from kvinta.bands.models import MembershipRow
 from kvinta.columns import build_id_filter
 from kvinta.errors import ValidationFailedError
 from kvinta.live.events import end_live_session, queue_session_updated
 from kvinta.live.models import IS_LIVE, LiveSessionRow
+from kvinta.live.queries import IS_LEADER_AN_EDITOR
 from kvinta.live.schemas import WarningEvent
 from kvinta.realtime.band_events import queue_band_event
 
@@ -51,13 +50,8 @@ def record_heartbeat(session: Session, connected_user_ids: Collection[UUID], now
 
 
 def build_takeover_condition(now: datetime) -> ColumnElement[bool]:
-    leader_membership = select(MembershipRow).where(
-        MembershipRow.band_id == LiveSessionRow.band_id,
-        MembershipRow.user_id == LiveSessionRow.leader_id,
-        col(MembershipRow.role).in_(EDITOR_ROLES),
-    )
     has_timed_out = col(LiveSessionRow.leader_seen_at) <= now - LEADER_TIMEOUT
-    return has_timed_out | ~leader_membership.exists()
+    return has_timed_out | ~IS_LEADER_AN_EDITOR
 
 
 def _end_expired_sessions(session: Session, now: datetime) -> None:

@@ -2,6 +2,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from uuid import UUID
 
+from anyio import Semaphore
 from socketio import AsyncServer
 from sqlmodel import Session
 
@@ -24,6 +25,9 @@ from kvinta.realtime.server import (
 )
 from kvinta.schemas import ErrorResponse
 
+# More threads only compete with the event loop for the GIL.
+MAX_CONCURRENT_COMMAND_COUNT = 4
+
 
 @dataclass(frozen=True)
 class SocketIdentity:
@@ -41,6 +45,7 @@ class MemberNamespace:
         self._database = database
         self._codec = codec
         self._clock = clock
+        self._command_semaphore = Semaphore(MAX_CONCURRENT_COMMAND_COUNT)
         self.identity_by_sid: dict[str, SocketIdentity] = {}
 
     def register_handlers(self) -> None:
@@ -86,10 +91,11 @@ class MemberNamespace:
             try:
                 event = parse_payload(schema, data, ValidationFailedError)
                 login_id = self.identity_by_sid[sid].login_id
-                live_session = await self._database.run_transaction(run_command, login_id, event)
+                async with self._command_semaphore:
+                    result = await self._database.run_transaction(run_command, login_id, event)
             except Exception as exception:
                 return serialize_payload(_build_error_ack(exception))
-            return serialize_payload(LiveAck(session=live_session, error=None))
+            return serialize_payload(LiveAck(session=result, error=None))
 
         self._server.on(event_name, handle_event)
 

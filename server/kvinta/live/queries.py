@@ -2,12 +2,24 @@
 
 from uuid import UUID
 
-from sqlmodel import Session, select
+from sqlmodel import Session, col, select
 
+from kvinta.bands.access import EDITOR_ROLES
+from kvinta.bands.models import MembershipRow
 from kvinta.errors import NotFoundError
 from kvinta.live.models import IS_LIVE, LiveSessionRow
 from kvinta.live.schemas import LivePosition, LiveSession
 from kvinta.users.models import UserRow
+
+IS_LEADER_AN_EDITOR = (
+    select(MembershipRow)
+    .where(
+        MembershipRow.band_id == LiveSessionRow.band_id,
+        MembershipRow.user_id == LiveSessionRow.leader_id,
+        col(MembershipRow.role).in_(EDITOR_ROLES),
+    )
+    .exists()
+)
 
 
 def lock_live_session(session: Session, session_id: UUID) -> LiveSessionRow:
@@ -26,8 +38,12 @@ def find_band_live_session(
 
 def build_live_session(session: Session, row: LiveSessionRow) -> LiveSession:
     leader = session.get(UserRow, row.leader_id)
+    return convert_row(row, leader.display_name if leader else "")
+
+
+def convert_row(row: LiveSessionRow, leader_name: str) -> LiveSession:
     return LiveSession(
         **row.model_dump(),
-        leader_name=leader.display_name if leader else "",
+        leader_name=leader_name,
         current_item=LivePosition.model_validate(row),
     )

@@ -1,39 +1,31 @@
-from uuid import UUID
-
-from sqlmodel import Session, select
+from sqlmodel import Session, text
 
 from kvinta.live.models import LiveSessionRow, LiveState
-from kvinta.playlists.models import PlaylistRow
-from kvinta.playlists.schemas import PlaylistSection
 from kvinta.projector.lyrics import extract_lyrics
 from kvinta.projector.schemas import Slide
-from kvinta.songs.models import SongRow
-from kvinta.songs.schemas import SongSection
+
+SECTION_QUERY = text("""
+    SELECT songs.body, song_section.line_start, song_section.line_end
+    FROM playlists
+    CROSS JOIN jsonb_to_recordset(playlists.sections) AS playlist_section (items jsonb)
+    CROSS JOIN jsonb_to_recordset(playlist_section.items) AS item (id uuid, song_id uuid)
+    CROSS JOIN LATERAL (SELECT body, sections FROM songs WHERE id = item.song_id LIMIT 1) AS songs
+    CROSS JOIN jsonb_to_recordset(songs.sections)
+        AS song_section (id text, line_start integer, line_end integer)
+    WHERE playlists.id = :playlist_id AND item.id = :item_id AND song_section.id = :song_section_id
+    LIMIT 1
+""")
 
 
 def build_slide(session: Session, live_session: LiveSessionRow) -> Slide:
     """The slide is empty for Blank, after the end, and for an unknown item or song section."""
     if live_session.is_blank or live_session.state is LiveState.ENDED:
         return Slide(lines=[])
-    song_id = _find_current_song_id(session, live_session)
-    if song_id is None:
+
+    session.flush()
+    parameters = live_session.model_dump(include={"playlist_id", "item_id", "song_section_id"})
+    section = session.connection().execute(SECTION_QUERY, parameters).first()
+    if section is None:
         return Slide(lines=[])
-    return Slide(lines=_read_section_lyrics(session, song_id, live_session.song_section_id))
-
-
-def _find_current_song_id(session: Session, live_session: LiveSessionRow) -> UUID | None:
-    query = select(PlaylistRow.sections).where(PlaylistRow.id == live_session.playlist_id)
-    for section in map(PlaylistSection.model_validate, session.exec(query).one()):
-        for item in section.items:
-            if item.id == live_session.item_id:
-                return item.song_id
-    return None
-
-
-def _read_section_lyrics(session: Session, song_id: UUID, section_id: str | None) -> list[str]:
-    query = select(SongRow.body, SongRow.sections).where(SongRow.id == song_id)
-    body, sections = session.exec(query).one()
-    for section in map(SongSection.model_validate, sections):
-        if section.id == section_id:
-            return extract_lyrics(body.split("\n")[section.line_start : section.line_end])
-    return []
+    chart_lines = section.body.split("\n")[section.line_start : section.line_end]
+    return Slide(lines=extract_lyrics(chart_lines))
