@@ -26,8 +26,7 @@ STORE_POSITION = (
     )
     .values({name: bindparam(f"event_{name}") for name in ("seq", *LivePosition.model_fields)})
     .values(last_activity_at=bindparam("now"))
-    .returning(LiveSessionRow, LEADER_NAME.scalar_subquery())
-    .execution_options(synchronize_session=False)
+    .returning(LiveSessionRow, LEADER_NAME.label("leader_name"))
 )
 
 
@@ -36,12 +35,13 @@ def store_position(
 ) -> LiveSession | None:
     """Return None if `event.seq` is stale or `login_id` may not publish."""
     parameters = {f"event_{name}": value for name, value in event}
-    result = session.exec(STORE_POSITION, params=parameters | {"login_id": login_id, "now": now})
-    stored = result.first()
+    parameters |= {"login_id": login_id, "now": now}
+    # The ORM would copy the statement and compute its cache key again on every call.
+    stored = session.connection().execute(STORE_POSITION, parameters).first()
     if stored is None:
         return None
 
-    row, leader_name = stored
+    row = LiveSessionRow(**stored._asdict())
     queue_band_event(session, row.band_id, "position", event)
     queue_slide(session, row)
-    return convert_row(row, leader_name)
+    return convert_row(row, stored.leader_name)
