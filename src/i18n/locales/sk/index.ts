@@ -6,11 +6,14 @@ import common from './common.json';
 import downloads from './downloads.json';
 import editor from './editor.json';
 import errors from './errors.json';
+import library from './library.json';
 import live from './live.json';
+import notes from './notes.json';
 import pendingChanges from './pendingChanges.json';
 import playlists from './playlists.json';
 import settings from './settings.json';
 import songs from './songs.json';
+import visualEditor from './visualEditor.json';
 
 export const sk = {
   auth,
@@ -21,9 +24,12 @@ export const sk = {
   downloads,
   editor,
   errors,
+  library,
   live,
+  notes,
   pendingChanges,
   playlists,
   settings,
   songs,
+  visualEditor,
 };
