@@ -30,6 +30,6 @@ def create_dev_app(database_url: str, mailer: MemoryMailer) -> ASGIApp:
         allow_origin_regex=LOCALHOST_ORIGIN_PATTERN,
         allow_methods=["*"],
         allow_headers=["*"],
-        expose_headers=["Retry-After"],
+        expose_headers=["ETag", "Retry-After"],
         max_age=PREFLIGHT_MAX_AGE_SECONDS,
     )

@@ -8,10 +8,12 @@ from kvinta.auth.router import router as auth_router
 from kvinta.bands.router import router as bands_router
 from kvinta.body_limit import BodyLimitMiddleware
 from kvinta.error_handlers import register_error_handlers
+from kvinta.folders.router import router as folders_router
 from kvinta.health.router import router as health_router
 from kvinta.invites.router import router as invites_router
 from kvinta.live.router import router as live_router
 from kvinta.members.router import router as members_router
+from kvinta.notes.router import router as notes_router
 from kvinta.password_reset.router import router as password_reset_router
 from kvinta.playlists.router import router as playlists_router
 from kvinta.projector.router import router as projector_router
@@ -28,6 +30,8 @@ ROUTERS = (
     members_router,
     invites_router,
     songs_router,
+    notes_router,
+    folders_router,
     playlists_router,
     live_router,
     projector_router,

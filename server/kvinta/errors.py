@@ -11,6 +11,7 @@ class ErrorCode(StrEnum):
     NOT_FOUND = auto()
     ID_TAKEN = auto()
     SONG_LIMIT_REACHED = auto()
+    FOLDER_TOO_DEEP = auto()
     PASSWORD_RESET_REQUIRED = auto()
     INVALID_RESET_CODE = auto()
     LAST_ADMIN = auto()
@@ -71,6 +72,11 @@ class IdTakenError(ApiError):
 
 class SongLimitReachedError(ApiError):
     code = ErrorCode.SONG_LIMIT_REACHED
+    status_code = 422
+
+
+class FolderTooDeepError(ApiError):
+    code = ErrorCode.FOLDER_TOO_DEEP
     status_code = 422
 
 

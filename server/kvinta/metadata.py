@@ -4,8 +4,10 @@ from sqlmodel import SQLModel
 
 from kvinta.auth.models import LoginRow
 from kvinta.bands.models import BandRow, MembershipRow
+from kvinta.folders.models import FolderRow
 from kvinta.invites.models import InviteRow
 from kvinta.live.models import LiveSessionRow
+from kvinta.notes.models import NoteRow
 from kvinta.password_reset.models import ResetCodeRow
 from kvinta.playlists.models import PlaylistRow
 from kvinta.rate_limits.models import AttemptRow
@@ -16,10 +18,12 @@ from kvinta.versioning.models import WriteLogRow
 __all__ = [
     "AttemptRow",
     "BandRow",
+    "FolderRow",
     "InviteRow",
     "LiveSessionRow",
     "LoginRow",
     "MembershipRow",
+    "NoteRow",
     "PlaylistRow",
     "ResetCodeRow",
     "SongRow",

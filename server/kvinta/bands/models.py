@@ -7,7 +7,7 @@ from sqlmodel import BigInteger, Field, SQLModel
 
 from kvinta.clock import get_current_time
 from kvinta.columns import create_enum_column
-from kvinta.versioning.models import VersionedRow
+from kvinta.versioning.models import RevisionedRow
 
 LOCAL_SECRET_BYTES = 32
 
@@ -42,5 +42,7 @@ class MembershipRow(SQLModel, table=True):
     joined_at: datetime = Field(default_factory=get_current_time)
 
 
-class BandContentRow(VersionedRow):
-    band_id: UUID = Field(foreign_key="bands.id", ondelete="CASCADE")
+class BandContentRow(RevisionedRow):
+    """`band_id` is None in the shared database."""
+
+    band_id: UUID | None = Field(foreign_key="bands.id", ondelete="CASCADE")

@@ -7,7 +7,7 @@ from pydantic import Field, model_validator
 from kvinta.bands.schemas import BandContentCreate
 from kvinta.schemas import ApiSchema, Name, ShortText, reject_duplicate_ids
 from kvinta.songs.schemas import Key
-from kvinta.versioning.schemas import ChangeRequest, RevisionPage, VersionedItem, WriteResult
+from kvinta.versioning.schemas import ChangeRequest, RevisionedItem, RevisionPage, WriteResult
 
 MAX_ITEMS_PER_PLAYLIST = 200
 MAX_SECTIONS_PER_PLAYLIST = 200
@@ -73,7 +73,7 @@ class PlaylistSection(ApiSchema):
     items: list[PlaylistItem]
 
 
-class Playlist(VersionedItem):
+class Playlist(RevisionedItem):
     band_id: UUID
     name: str
     date: datetime.date

@@ -1,5 +1,5 @@
 from sqlalchemy.dialects.postgresql import JSONB
-from sqlmodel import Field, Index
+from sqlmodel import Field, Index, col
 
 from kvinta.bands.models import BandContentRow
 from kvinta.columns import create_enum_column
@@ -18,3 +18,7 @@ class SongRow(BandContentRow, table=True):
     notation: Notation = Field(sa_column=create_enum_column(Notation))
     body: str
     sections: list[dict[str, str | int]] = Field(sa_type=JSONB)
+    source_path: str | None = None  # The file from which a shared song was imported.
+
+
+IS_SHARED = col(SongRow.band_id).is_(None)

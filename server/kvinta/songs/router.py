@@ -5,7 +5,8 @@ from fastapi import APIRouter, Depends, Path, Query, status
 
 from kvinta.auth.dependencies import CurrentUser
 from kvinta.database import SessionDependency
-from kvinta.songs.schemas import Song, SongCreate, SongPage, SongUpdate, SongWriteResult
+from kvinta.errors import ValidationFailedError
+from kvinta.songs.schemas import Song, SongCopy, SongCreate, SongPage, SongUpdate, SongWriteResult
 from kvinta.songs.service import SongCollection
 from kvinta.versioning.paging import SinceRevision
 from kvinta.versioning.schemas import ChangeRequest
@@ -24,10 +25,16 @@ SongId = Annotated[UUID, Path(alias="id")]
 @router.get("")
 def list_songs(
     songs: Songs,
-    band_id: Annotated[UUID, Query(alias="bandId")],
+    *,
+    band_id: Annotated[UUID | None, Query(alias="bandId")] = None,
+    is_shared: Annotated[bool, Query(alias="shared")] = False,
     since_revision: SinceRevision = 0,
 ) -> SongPage:
-    """On the last page, `revision` is the band's revision."""
+    """Pages a band's songs, or with `shared=1` the shared ones. Each has its own `revision`."""
+    if is_shared == (band_id is not None):
+        raise ValidationFailedError("expected either bandId or shared=1")
+    if band_id is None:
+        return SongPage.model_validate(songs.list_shared_items(since_revision))
     return SongPage.model_validate(songs.list_items(band_id, since_revision))
 
 
@@ -56,3 +63,9 @@ def delete_song(
 ) -> SongWriteResult:
     """Resolves a conflict as an update does. Deleting a deleted song succeeds."""
     return SongWriteResult.model_validate(songs.delete_item(song_id, query))
+
+
+@router.post("/{id}/copy-to-band", status_code=status.HTTP_201_CREATED)
+def copy_song_to_band(songs: Songs, song_id: SongId, body: SongCopy) -> Song:
+    """If the band already has a song with the body's `id`, that song is returned unchanged."""
+    return songs.copy_item(song_id, body)

@@ -1,12 +1,12 @@
 from typing import Annotated, Self
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, Field, NonNegativeInt, StringConstraints, model_validator
 
 from kvinta.bands.schemas import BandContentCreate
 from kvinta.notation import Notation
 from kvinta.schemas import ApiSchema, Name, ShortText, reject_duplicate_ids, reject_nul
-from kvinta.versioning.schemas import ChangeRequest, RevisionPage, VersionedItem, WriteResult
+from kvinta.versioning.schemas import ChangeRequest, RevisionedItem, RevisionPage, WriteResult
 
 MAX_BODY_LENGTH = 50_000
 MAX_SECTION_ID_LENGTH = 500
@@ -67,7 +67,12 @@ class SongUpdate(SongContent, ChangeRequest):
     """Replaces the whole content, so an omitted field returns to its default."""
 
 
-class Song(VersionedItem):
+class SongCopy(ApiSchema):
+    band_id: UUID
+    id: UUID = Field(default_factory=uuid4, description="The id of the copy.")
+
+
+class Song(RevisionedItem):
     band_id: UUID | None
     title: str
     author: str

@@ -15,6 +15,13 @@ def prevent_user_deletion(session: Session, user_id: UUID) -> None:
         raise NotAuthenticatedError(f"user_id={user_id} is deleted")
 
 
+def lock_user(session: Session, user_id: UUID) -> None:
+    """Serialize writes to the user's notes and folders until the transaction ends."""
+    query = select(UserRow.id).where(UserRow.id == user_id)
+    if session.exec(query.with_for_update(key_share=True)).first() is None:
+        raise NotAuthenticatedError(f"user_id={user_id} is deleted")
+
+
 def lock_user_by_email(session: Session, email: str) -> UserRow | None:
     """Serialize the user's logins and password resets until the transaction ends."""
     query = select(UserRow).where(UserRow.email == email)

@@ -7,6 +7,7 @@ from sqlmodel import Field, SQLModel
 from kvinta.clock import get_current_time
 from kvinta.columns import create_enum_column
 from kvinta.notation import Notation
+from kvinta.versioning.models import VersionedRow
 
 DEFAULT_TEXT_SIZE_PT = 19
 
@@ -35,3 +36,7 @@ class UserRow(SQLModel, table=True):
     text_size: int = DEFAULT_TEXT_SIZE_PT
     notation: Notation = Field(sa_column=create_enum_column(Notation))
     created_at: datetime = Field(default_factory=get_current_time)
+
+
+class UserContentRow(VersionedRow):
+    user_id: UUID = Field(foreign_key="users.id", ondelete="CASCADE", index=True)

@@ -1,5 +1,5 @@
 from datetime import datetime
-from typing import Any, Protocol
+from typing import Any, TypeVar
 from uuid import UUID
 
 from sqlalchemy.dialects.postgresql import JSONB
@@ -8,20 +8,22 @@ from sqlmodel import BigInteger, Field, Index, SQLModel
 from kvinta.clock import get_current_time
 
 
-class RevisionCounter(Protocol):
-    """The row that owns a collection, such as the band of a song."""
-
-    revision: int
-
-
 class VersionedRow(SQLModel):
     """The columns of every synced table. A row with `is_deleted` is a tombstone."""
 
     id: UUID = Field(primary_key=True)
     version_id: UUID
-    revision: int = Field(sa_type=BigInteger)
     is_deleted: bool = False
     updated_at: datetime
+
+
+RowT = TypeVar("RowT", bound=VersionedRow)
+
+
+class RevisionedRow(VersionedRow):
+    """The columns of a table that several users read, and that clients page by revision."""
+
+    revision: int = Field(sa_type=BigInteger)
     updated_by: UUID | None = Field(foreign_key="users.id", ondelete="SET NULL")
 
 

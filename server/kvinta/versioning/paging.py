@@ -4,7 +4,7 @@ from fastapi import Query
 from sqlalchemy import ColumnElement
 from sqlmodel import Session, col, select
 
-from kvinta.versioning.models import VersionedRow
+from kvinta.versioning.models import RevisionedRow
 from kvinta.versioning.schemas import ItemT, RevisionPage
 
 PAGE_ROW_COUNT = 500
@@ -16,7 +16,7 @@ SinceRevision = Annotated[int, Query(alias="sinceRevision", ge=0, le=MAX_REVISIO
 def read_revision_page(
     session: Session,
     *,
-    model: type[VersionedRow],
+    model: type[RevisionedRow],
     schema: type[ItemT],
     collection_filter: ColumnElement[bool],
     since_revision: int,

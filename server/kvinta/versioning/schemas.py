@@ -20,8 +20,11 @@ def clamp_timestamp(timestamp: datetime) -> datetime:
 class VersionedItem(ApiSchema):
     id: UUID
     version_id: UUID
-    revision: int
     updated_at: datetime
+
+
+class RevisionedItem(VersionedItem):
+    revision: int
     updated_by: UUID | None
 
 

@@ -1,12 +1,11 @@
-from collections.abc import Mapping
+from collections.abc import Callable, Mapping
 from typing import Generic
-from uuid import UUID
 
 from sqlmodel import Session
 
 from kvinta.database import insert_unique_row
 from kvinta.errors import IdTakenError, NotFoundError
-from kvinta.versioning.models import RevisionCounter, VersionedRow
+from kvinta.versioning.models import RowT, VersionedRow
 from kvinta.versioning.schemas import ChangeRequest, Conflict, ItemT, WriteRequest, WriteResult
 from kvinta.versioning.write_log import WriteLog
 
@@ -16,57 +15,49 @@ def reject_tombstone(row: VersionedRow) -> None:
         raise NotFoundError(f"id={row.id} is deleted")
 
 
-class VersionedWriter(Generic[ItemT]):
-    """Applies one user's writes to one collection.
-
-    The caller must hold a row lock on `counter`. Revisions then commit in order, so a client
-    that pages by revision misses no change. `band_id` is None for a collection of no band.
-    """
+class VersionedWriter(Generic[RowT, ItemT]):
+    """Applies one user's writes to one collection. The caller must hold the lock on its owner."""
 
     def __init__(
         self,
         session: Session,
-        user_id: UUID,
-        counter: RevisionCounter,
-        schema: type[ItemT],
+        log: WriteLog,
         *,
-        band_id: UUID | None,
+        build_item: Callable[[object], ItemT],
+        handle_change: Callable[[RowT], None],
     ) -> None:
         self._session = session
-        self._user_id = user_id
-        self._counter = counter
-        self._schema = schema
-        self._log = WriteLog(session, user_id, band_id)
+        self._log = log
+        self._build_item = build_item
+        self._handle_change = handle_change
 
-    def find_logged_result(
-        self, row: VersionedRow, request: WriteRequest
-    ) -> WriteResult[ItemT] | None:
+    def find_logged_result(self, row: RowT, request: WriteRequest) -> WriteResult[ItemT] | None:
         """Answer a repeated `request`. Callers update or delete `row` only if this returns None."""
         entry = self._log.find_entry(row.id, request.version_id)
         if entry is None:
             return None
         return self._build_result(row, self._restore_conflict(entry.conflict))
 
-    def insert_row(self, row: VersionedRow, request: WriteRequest) -> ItemT:
+    def insert_row(self, row: RowT, request: WriteRequest) -> ItemT:
         self._stamp_version(row, request)
         insert_unique_row(self._session, row, IdTakenError(f"id={row.id} is already in use"))
         self._log.add_entry(row.id, request.version_id)
-        return self._schema.model_validate(row)
+        return self._build_item(row)
 
     def update_row(
-        self, row: VersionedRow, request: ChangeRequest, content: Mapping[str, object]
+        self, row: RowT, request: ChangeRequest, content: Mapping[str, object]
     ) -> WriteResult[ItemT]:
         reject_tombstone(row)
         return self._apply_change(row, request, content)
 
     def delete_row(
-        self, row: VersionedRow, request: ChangeRequest, empty_content: Mapping[str, object]
+        self, row: RowT, request: ChangeRequest, empty_content: Mapping[str, object]
     ) -> WriteResult[ItemT]:
         """Turn `row` into a tombstone whose content columns hold `empty_content`."""
         return self._apply_change(row, request, {**empty_content, "is_deleted": True})
 
     def _apply_change(
-        self, row: VersionedRow, request: ChangeRequest, values: Mapping[str, object]
+        self, row: RowT, request: ChangeRequest, values: Mapping[str, object]
     ) -> WriteResult[ItemT]:
         if row.is_deleted or row.version_id == request.version_id:
             return self._build_result(row, None)
@@ -78,32 +69,26 @@ class VersionedWriter(Generic[ItemT]):
         self._log.add_entry(row.id, request.version_id, conflict)
         return self._build_result(row, conflict)
 
-    def _resolve_conflict(
-        self, row: VersionedRow, request: ChangeRequest
-    ) -> Conflict[ItemT] | None:
+    def _resolve_conflict(self, row: RowT, request: ChangeRequest) -> Conflict[ItemT] | None:
         if request.base_version_id in (None, row.version_id):
             return None
         if request.updated_at < row.updated_at:
             return Conflict(winner="stored", overwritten=None)
-        return Conflict(winner="request", overwritten=self._schema.model_validate(row))
+        return Conflict(winner="request", overwritten=self._build_item(row))
 
     def _restore_conflict(self, data: Mapping[str, object] | None) -> Conflict[ItemT] | None:
         if data is None:
             return None
         if data["winner"] == "stored":
             return Conflict(winner="stored", overwritten=None)
-        overwritten = self._schema.model_validate(data["overwritten"])
+        overwritten = self._build_item(data["overwritten"])
         return Conflict(winner="request", overwritten=overwritten)
 
-    def _stamp_version(self, row: VersionedRow, request: WriteRequest) -> None:
-        self._counter.revision += 1
-        row.revision = self._counter.revision
+    def _stamp_version(self, row: RowT, request: WriteRequest) -> None:
         row.version_id = request.version_id
         row.updated_at = request.updated_at
-        row.updated_by = self._user_id
+        self._handle_change(row)
 
-    def _build_result(
-        self, row: VersionedRow, conflict: Conflict[ItemT] | None
-    ) -> WriteResult[ItemT]:
-        item = None if row.is_deleted else self._schema.model_validate(row)
+    def _build_result(self, row: RowT, conflict: Conflict[ItemT] | None) -> WriteResult[ItemT]:
+        item = None if row.is_deleted else self._build_item(row)
         return WriteResult(item=item, conflict=conflict)
