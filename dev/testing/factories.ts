@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid';
 
-import type { Band, Playlist, Song, User } from '../../src/api';
+import type { Band, Folder, Note, Playlist, Song, User } from '../../src/api';
 
 export const USER_ID = '00000000-0000-4000-8000-000000000001';
 export const BAND_ID = '00000000-0000-4000-8000-000000000002';
@@ -72,4 +72,23 @@ export function createPlaylist(songs: Song[] = [], overrides: Partial<Playlist> 
     sections: [{ id: createUuid(), name: 'Worship', items }],
     ...overrides,
   };
+}
+
+function createPersonalFields(): Pick<Note, 'id' | 'userId' | 'versionId' | 'updatedAt'> {
+  return { id: createUuid(), userId: USER_ID, versionId: createUuid(), updatedAt: TIMESTAMP };
+}
+
+export function createNote(song: Song, overrides: Partial<Note> = {}): Note {
+  return {
+    ...createPersonalFields(),
+    songId: song.id,
+    lineIndex: null,
+    lineText: '',
+    text: 'Drums out',
+    ...overrides,
+  };
+}
+
+export function createFolder(overrides: Partial<Folder> = {}): Folder {
+  return { ...createPersonalFields(), parentId: null, name: 'Hymns', songIds: [], ...overrides };
 }

@@ -1,6 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import type { Band, Playlist, Role, Song, User } from '../../src/api';
+import type { Band, Folder, Note, Playlist, Role, Song, User } from '../../src/api';
 import { App } from '../../src/app/App';
 import * as socketTransport from '../../src/realtime/socketTransport';
 import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
@@ -16,6 +16,8 @@ interface RenderAppOptions {
   bands?: Band[];
   songs?: Song[];
   playlists?: Playlist[];
+  notes?: Note[];
+  folders?: Folder[];
   routes?: MockHttp['routes'];
   /** Pass the platform of an earlier render to restart the app on the same device. */
   platform?: FakePlatform;
@@ -32,7 +34,7 @@ export const OFFLINE_ROUTES: MockHttp['routes'] = {
 function createPageHandler(items: { bandId: string | null }[]): MockHandler {
   return ({ params }) => ({
     body: {
-      items: items.filter(item => item.bandId === params.bandId),
+      items: items.filter(item => item.bandId === (params.bandId ?? null)),
       deletedIds: [],
       revision: 1,
       hasMore: false,
@@ -69,6 +71,8 @@ export async function renderApp({
   bands = [createBand({ role })],
   songs = [],
   playlists = [],
+  notes = [],
+  folders = [],
   routes,
   platform = createFakePlatform(),
   liveServer = createUnreachableLiveServer(),
@@ -79,6 +83,8 @@ export async function renderApp({
     'GET /bands': { body: { items: bands } },
     'GET /songs': createPageHandler(songs),
     'GET /playlists': createPageHandler(playlists),
+    'GET /notes': { body: { items: notes } },
+    'GET /folders': { body: { items: folders } },
     ...routes,
   });
   jest

@@ -68,7 +68,8 @@ async function loadSyncServices(
   async function pullBandContent(): Promise<void> {
     const { items: bands } = await api.request<{ items: Band[] }>({ url: '/bands' });
     for (const band of bands) {
-      for (const replica of replicas) await replica.pullChanges(band.id, band.revision);
+      for (const replica of replicas)
+        await replica.pullChanges(band.id, { serverRevision: band.revision });
     }
   }
 

@@ -2,6 +2,8 @@
 export const limits = {
   nameLength: 120,
   bodyLength: 50_000,
+  noteLength: 1_000,
+  folderDepth: 3,
   playlistItemCount: 200,
   playlistSectionCount: 200,
   minPasswordLength: 8,

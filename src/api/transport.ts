@@ -4,19 +4,27 @@ import { ApiError, convertAxiosError, hasErrorCode } from './ApiError';
 
 export type RequestConfig = AxiosRequestConfig;
 
-/** Resolves with the response body, or rejects with an ApiError. */
+/** Resolves with the response body, or null if it has none, or rejects with an ApiError. */
 export type SendRequest = <Body = void>(config: RequestConfig) => Promise<Body>;
 
 const REQUEST_TIMEOUT_MS = 8_000;
+const EMPTY_BODY_STATUSES = [HttpStatusCode.NoContent, HttpStatusCode.NotModified];
 
 export function createTransport(apiUrl: string): SendRequest {
-  const http = axios.create({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS });
+  const http = axios.create({
+    baseURL: apiUrl,
+    timeout: REQUEST_TIMEOUT_MS,
+    validateStatus: status => status < HttpStatusCode.BadRequest,
+  });
 
   async function sendOnce<Body>(config: RequestConfig): Promise<Body> {
     const response = await http.request<Body>(config).catch((error: unknown) => {
       throw convertAxiosError(error);
     });
-    if (response.status !== HttpStatusCode.NoContent && typeof response.data !== 'object') {
+    if (EMPTY_BODY_STATUSES.includes(response.status)) {
+      return null as Body;
+    }
+    if (typeof response.data !== 'object') {
       throw new ApiError('network_error', null, `The response to url=${config.url} is not JSON`);
     }
     return response.data;

@@ -4,6 +4,8 @@ import type { components } from './generated/schema';
 export type Schemas = components['schemas'];
 
 export type Band = Schemas['Band'];
+export type Folder = Schemas['Folder'];
+export type Note = Schemas['Note'];
 export type Playlist = Schemas['Playlist'];
 export type PlaylistItem = Schemas['PlaylistItem'];
 export type PlaylistSection = Schemas['PlaylistSection'];

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import Folder from 'lucide-react-native/icons/folder';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import Music from 'lucide-react-native/icons/music';
 import Settings2 from 'lucide-react-native/icons/settings-2';
@@ -13,6 +14,7 @@ import { createThemedStyles, layoutStyles, opacities, sizes, spacing } from '../
 const TABS = {
   Songs: { icon: Music, labelKey: 'songs.title' },
   Playlists: { icon: ListMusic, labelKey: 'playlists.title' },
+  Library: { icon: Folder, labelKey: 'library.title' },
   Settings: { icon: Settings2, labelKey: 'settings.title' },
 } as const;
 

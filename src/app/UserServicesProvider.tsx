@@ -8,7 +8,9 @@ import { ActiveBandContext, BandsContext, getActiveBand } from '../features/band
 import { ChartPreferencesContext } from '../features/chartView';
 import { DownloadsContext } from '../features/downloads';
 import { DraftsContext } from '../features/editor';
+import { FoldersContext } from '../features/library';
 import { LiveContext } from '../features/live';
+import { NotesContext } from '../features/notes';
 import { PlaylistsContext } from '../features/playlists';
 import { SongsContext } from '../features/songs';
 import { SyncContext } from '../features/syncStatus';
@@ -33,8 +35,10 @@ export function UserServicesProvider({
     bindContext(ChartPreferencesContext, services.chartPreferences),
     bindContext(DownloadsContext, services.downloads),
     bindContext(DraftsContext, services.drafts),
+    bindContext(FoldersContext, services.folders),
     bindContext(LiveContext, services.live),
     bindContext(MembersContext, services.members),
+    bindContext(NotesContext, services.notes),
     bindContext(PlaylistsContext, services.playlists),
     bindContext(SongsContext, services.songs),
     bindContext(SyncContext, services.sync),

@@ -11,7 +11,9 @@ import { type BandsService, createBandsService } from '../features/bands';
 import { type ChartPreferencesService, createChartPreferencesService } from '../features/chartView';
 import { createDownloadsService, type DownloadsService } from '../features/downloads';
 import { createDraftsService, type DraftsService } from '../features/editor';
+import { createFoldersService, type FoldersService } from '../features/library';
 import { createLiveService, type LiveService } from '../features/live';
+import { createNotesService, type NotesService } from '../features/notes';
 import { createPlaylistsService, type PlaylistsService } from '../features/playlists';
 import { createSongsService, type SongsService } from '../features/songs';
 import type { SyncService } from '../features/syncStatus';
@@ -28,8 +30,10 @@ export interface UserServices {
   chartPreferences: ChartPreferencesService;
   downloads: DownloadsService;
   drafts: DraftsService;
+  folders: FoldersService;
   live: LiveService;
   members: MembersService;
+  notes: NotesService;
   playlists: PlaylistsService;
   songs: SongsService;
   sync: SyncService;
@@ -119,8 +123,14 @@ export async function createUserServices({
     chartPreferences,
     downloads,
     drafts,
+    folders: createFoldersService({
+      collection: collections.folders,
+      replica: replicas.folders,
+      userId,
+    }),
     live,
     members: createMembersService(api, bands, userId),
+    notes: createNotesService(collections.notes, userId),
     playlists,
     songs,
     sync: { content, scheduler },

@@ -40,17 +40,18 @@ export function createSyncSteps({
       }
     }
     await downloads.startMirroring();
+    await replicas.songs.loadFromCache(null);
   }
 
   async function pullBandContent(): Promise<void> {
     await bands.refreshBands();
     const currentBands = getBandsActiveFirst();
-    for (const contentOwner of [...bandReplicas, drafts]) {
+    for (const contentOwner of [...bandReplicas, queue, drafts]) {
       await contentOwner.retainBands(currentBands.map(band => band.id));
     }
     for (const band of currentBands) {
       for (const replica of bandReplicas) {
-        await replica.pullChanges(band.id, band.revision);
+        await replica.pullChanges(band.id, { serverRevision: band.revision });
       }
     }
   }
@@ -59,6 +60,10 @@ export function createSyncSteps({
     loadStoredContent,
     () => pushEdits(api, queue, replicas),
     pullBandContent,
+    replicas.notes.pullItems,
+    replicas.folders.pullItems,
     profile.syncProfile,
+    // The shared database may be large, and must not delay an edit or a band's change.
+    shouldPause => replicas.songs.pullChanges(null, { shouldPause }),
   ];
 }

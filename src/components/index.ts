@@ -6,6 +6,7 @@ export * from './Banner';
 export * from './BottomSheet';
 export * from './Button';
 export * from './ButtonRow';
+export * from './CheckboxIcon';
 export * from './ConfirmDialog';
 export * from './DestructiveButton';
 export * from './DiscardDialog';

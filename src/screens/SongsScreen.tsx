@@ -4,12 +4,14 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, SearchField } from '../components';
+import { IconButton, SearchField, SegmentedControl } from '../components';
 import { useActiveBand, useCanEdit } from '../features/bands';
 import { SyncBanner } from '../features/pendingChanges';
 import { BandSongList } from '../features/songs';
 import { sizes, spacing } from '../theme';
 import { TabScreenLayout } from './TabScreenLayout';
+
+const SOURCES = ['band', 'shared'] as const;
 
 export function SongsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +19,13 @@ export function SongsScreen(): ReactElement {
   const band = useActiveBand();
   const canEdit = useCanEdit(band.id);
   const [query, setQuery] = useState('');
-  const openEditor = (): void => navigation.navigate('SongEditor', {});
+  const [source, setSource] = useState<(typeof SOURCES)[number]>('band');
+  const listedBandId = source === 'band' ? band.id : null;
+
+  function openEditor(): void {
+    setSource('band');
+    navigation.navigate('SongEditor', {});
+  }
 
   return (
     <TabScreenLayout
@@ -39,11 +47,17 @@ export function SongsScreen(): ReactElement {
           placeholder={t('songs.searchPlaceholder')}
           onChangeText={setQuery}
         />
+        <SegmentedControl
+          label={t('songs.source')}
+          options={SOURCES.map(value => ({ value, label: t(`songs.sources.${value}`) }))}
+          value={source}
+          onChange={setSource}
+        />
       </View>
       <SyncBanner />
       <BandSongList
-        key={band.id}
-        bandId={band.id}
+        key={listedBandId}
+        bandId={listedBandId}
         query={query}
         onOpenSong={songId => navigation.navigate('Song', { songId })}
         onCreateSong={openEditor}
@@ -53,5 +67,5 @@ export function SongsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.sm },
+  search: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xs },
 });

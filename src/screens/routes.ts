@@ -3,7 +3,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParamList = {
   Songs: undefined;
   Playlists: undefined;
+  Library: undefined;
   Settings: undefined;
+};
+
+export type LibraryParamList = {
+  RootFolders: undefined;
+  Folder: { folderId: string };
 };
 
 export type RootStackParamList = {
@@ -27,5 +33,10 @@ export type RootStackParamList = {
 
 export type ScreenProps<Route extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,
+  Route
+>;
+
+export type LibraryScreenProps<Route extends keyof LibraryParamList> = NativeStackScreenProps<
+  LibraryParamList,
   Route
 >;

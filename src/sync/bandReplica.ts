@@ -6,20 +6,28 @@ import { createShardedCache, type ShardedCache, type Snapshot } from './shardedC
 import type { Entities, ItemsState, Replica } from './types';
 
 type BandEntityType = 'songs' | 'playlists';
+/** Null stands for the shared database. */
+type BandId = string | null;
 
 export interface BandReplicaState<Item> extends ItemsState<Item> {
   /** The bands whose content has been read from the cache or the server. */
-  loadedBandIds: ReadonlySet<string>;
+  loadedBandIds: ReadonlySet<BandId>;
+}
+
+export interface PullOptions {
+  /** No request is sent if the replica already has this revision. */
+  serverRevision?: number;
+  /** Called between pages. After it returns true, the next pull continues from there. */
+  shouldPause?: () => boolean;
 }
 
 /** Band content, pulled incrementally by revision and cached per band. */
 export interface BandReplica<Item> extends Replica<Item> {
   store: StoreApi<BandReplicaState<Item>>;
-  loadFromCache(bandId: string): Promise<void>;
+  loadFromCache(bandId: BandId): Promise<void>;
   /** Adds copies kept outside the cache, unless the cache knows of a later change to them. */
   restoreItems(items: readonly Item[]): Promise<void>;
-  /** Sends no request if the replica already has `serverRevision`. */
-  pullChanges(bandId: string, serverRevision: number): Promise<void>;
+  pullChanges(bandId: BandId, options: PullOptions): Promise<void>;
   /** Removes the content of every other band from memory and disk. */
   retainBands(bandIds: readonly string[]): Promise<void>;
 }
@@ -46,15 +54,18 @@ export function createBandReplica<Type extends BandEntityType>(
 ): BandReplica<Entities[Type]> {
   type Item = Entities[Type];
 
-  const partitions = new Map<string, Partition<Item>>();
+  const partitions = new Map<BandId, Partition<Item>>();
   const store = createStore<BandReplicaState<Item>>(() => ({
     items: new Map(),
     loadedBandIds: new Set(),
   }));
 
+  const getCacheName = (bandId: BandId): string =>
+    bandId === null ? `shared/${entityType}` : `${entityType}/${bandId}`;
+
   function publishState(): void {
     const items = new Map<string, Item>();
-    const loadedBandIds = new Set<string>();
+    const loadedBandIds = new Set<BandId>();
     partitions.forEach((partition, bandId) => {
       partition.items.forEach(item => items.set(item.id, item));
       if (partition.isLoaded) {
@@ -64,12 +75,12 @@ export function createBandReplica<Type extends BandEntityType>(
     store.setState({ items, loadedBandIds });
   }
 
-  async function getPartition(bandId: string): Promise<Partition<Item>> {
+  async function getPartition(bandId: BandId): Promise<Partition<Item>> {
     const existingPartition = partitions.get(bandId);
     if (existingPartition) {
       return existingPartition;
     }
-    const cache = createShardedCache<Item>(cacheDocuments, `${entityType}/${bandId}`);
+    const cache = createShardedCache<Item>(cacheDocuments, getCacheName(bandId));
     const snapshot = await cache.read();
     const items = new Map<string, Item>();
     const partition = { revision: 0, items, ...snapshot, cache, isLoaded: snapshot !== null };
@@ -87,10 +98,13 @@ export function createBandReplica<Type extends BandEntityType>(
     partition.cache.markChanged(id);
   }
 
-  async function pullPage(bandId: string, partition: Partition<Item>): Promise<Page<Item>> {
+  async function pullPage(bandId: BandId, partition: Partition<Item>): Promise<Page<Item>> {
     const page = await api.request<Page<Item>>({
       url: `/${entityType}`,
-      params: { bandId, sinceRevision: partition.revision },
+      params: {
+        ...(bandId === null ? { shared: 1 } : { bandId }),
+        sinceRevision: partition.revision,
+      },
       timeout: PAGE_TIMEOUT_MS,
     });
     page.items.forEach(item => setItem(partition, item.id, item));
@@ -100,18 +114,25 @@ export function createBandReplica<Type extends BandEntityType>(
     return page;
   }
 
-  async function pullChanges(bandId: string, serverRevision: number): Promise<void> {
+  async function pullChanges(
+    bandId: BandId,
+    { serverRevision, shouldPause }: PullOptions,
+  ): Promise<void> {
     const partition = await getPartition(bandId);
-    if (partition.isLoaded && partition.revision === serverRevision) {
+    const loadedRevision = partition.isLoaded ? partition.revision : null;
+    if (loadedRevision === serverRevision) {
       return;
     }
     let page = await pullPage(bandId, partition);
+    if (page.revision === loadedRevision) {
+      return;
+    }
     if (page.hasMore) {
       // Publishing copies every item, so only the first and the last page are published.
       publishState();
     }
     try {
-      while (page.hasMore) {
+      while (page.hasMore && !shouldPause?.()) {
         page = await pullPage(bandId, partition);
       }
     } finally {
@@ -121,9 +142,6 @@ export function createBandReplica<Type extends BandEntityType>(
   }
 
   async function applyWriteResult(entity: Item, serverItem: Item | null): Promise<void> {
-    if (entity.bandId === null) {
-      return;
-    }
     const partition = await getPartition(entity.bandId);
     setItem(partition, entity.id, serverItem);
     publishState();
@@ -132,7 +150,7 @@ export function createBandReplica<Type extends BandEntityType>(
 
   async function restoreItems(items: readonly Item[]): Promise<void> {
     for (const item of items) {
-      const partition = await getPartition(item.bandId as string);
+      const partition = await getPartition(item.bandId);
       const knownRevision = partition.items.get(item.id)?.revision ?? partition.revision;
       if (item.revision > knownRevision) {
         setItem(partition, item.id, item);
@@ -146,10 +164,10 @@ export function createBandReplica<Type extends BandEntityType>(
       ...partitions.keys(),
       ...(await cacheDocuments.list(entityType)),
     ]);
-    for (const bandId of [...knownBandIds].filter(id => !bandIds.includes(id))) {
+    for (const bandId of [...knownBandIds].filter(id => id !== null && !bandIds.includes(id))) {
       partitions.delete(bandId);
       publishState();
-      await cacheDocuments.delete(`${entityType}/${bandId}`);
+      await cacheDocuments.delete(getCacheName(bandId));
     }
   }
 

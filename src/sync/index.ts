@@ -1,5 +1,6 @@
 export * from './bandReplica';
 export * from './collection';
+export * from './personalReplica';
 export * from './pushEdits';
 export * from './syncedContent';
 export * from './syncQueue';

@@ -46,7 +46,8 @@ function dismissEdit({ edits, conflicts }: SyncQueueState, edit: PendingEdit): S
 }
 
 function retainBands(state: SyncQueueState, bandIds: readonly string[]): SyncQueueState {
-  const isRetained = ({ entity }: PendingEdit): boolean => bandIds.some(id => id === entity.bandId);
+  const isRetained = ({ entity }: PendingEdit): boolean =>
+    !('bandId' in entity) || bandIds.some(id => id === entity.bandId);
   const edits = state.edits.filter(edit => isRetained(edit) || !edit.isDeletion);
   const conflicts = state.conflicts.filter(
     ({ edit, winner }) => isRetained(edit) || (winner === 'stored' && !edit.isDeletion),

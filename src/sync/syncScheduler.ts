@@ -8,7 +8,8 @@ export interface SyncStatus {
   error: unknown;
 }
 
-export type SyncStep = () => Promise<void>;
+/** A long step can end early when `isNextSyncWaiting` returns true, and continue in that sync. */
+export type SyncStep = (isNextSyncWaiting: () => boolean) => Promise<void>;
 
 export interface SyncScheduler {
   store: StoreApi<SyncStatus>;
@@ -26,6 +27,7 @@ export function createSyncScheduler(steps: readonly SyncStep[]): SyncScheduler {
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let retryDelayMs = MIN_RETRY_DELAY_MS;
   let isStopped = false;
+  let isNextSyncWaiting = false;
 
   async function runSteps(): Promise<unknown> {
     let firstError: unknown = null;
@@ -34,7 +36,7 @@ export function createSyncScheduler(steps: readonly SyncStep[]): SyncScheduler {
         break;
       }
       try {
-        await step();
+        await step(() => isNextSyncWaiting);
       } catch (error) {
         if (isConnectionError(error)) {
           return error;
@@ -45,7 +47,8 @@ export function createSyncScheduler(steps: readonly SyncStep[]): SyncScheduler {
     return firstError;
   }
 
-  const requestSync = coalesceCalls(async () => {
+  const runSync = coalesceCalls(async () => {
+    isNextSyncWaiting = false;
     clearTimeout(retryTimer);
     const error = await runSteps();
     store.setState({ error });
@@ -56,6 +59,11 @@ export function createSyncScheduler(steps: readonly SyncStep[]): SyncScheduler {
     retryTimer = setTimeout(requestSync, retryDelayMs);
     retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
   });
+
+  function requestSync(): Promise<void> {
+    isNextSyncWaiting = true;
+    return runSync();
+  }
 
   return {
     store,

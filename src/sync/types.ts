@@ -1,12 +1,14 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Playlist, Song } from '../api';
+import type { Folder, Note, Playlist, Song } from '../api';
 import type { AppErrorCode } from '../i18n';
 
 /** The synced entities. Each key is also the first segment of the entity's API routes. */
 export interface Entities {
   songs: Song;
   playlists: Playlist;
+  notes: Note;
+  folders: Folder;
 }
 
 export type EntityType = keyof Entities;

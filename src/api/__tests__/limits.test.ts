@@ -10,6 +10,7 @@ it('equals the limits in the OpenAPI file', () => {
   expect(limits).toMatchObject({
     nameLength: getProperty('SongCreate', 'title').maxLength,
     bodyLength: getProperty('SongCreate', 'body').maxLength,
+    noteLength: getProperty('NoteCreate', 'text').maxLength,
     minPasswordLength: getProperty('SignupRequest', 'password').minLength,
     maxPasswordLength: getProperty('SignupRequest', 'password').maxLength,
     minBpm: getProperty('SongCreate', 'bpm').minimum,

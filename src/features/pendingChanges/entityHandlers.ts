@@ -1,4 +1,4 @@
-import { limits, type Playlist } from '../../api';
+import { type Folder, limits, type Playlist } from '../../api';
 import { exportChart } from '../../chart';
 import type { Entities, EntityType, SyncedContent } from '../../sync';
 
@@ -24,6 +24,12 @@ function formatPlaylist(playlist: Playlist, { collections }: SyncedContent): str
     return [section.name, ...itemLines].join('\n');
   });
   return [`${playlist.name}, ${playlist.date}`, ...sectionTexts].join('\n\n');
+}
+
+function formatFolder(folder: Folder, { collections }: SyncedContent): string {
+  const songs = collections.songs.store.getState().items;
+  const titles = folder.songIds.flatMap(songId => songs.get(songId)?.title ?? []);
+  return [folder.name, ...titles].join('\n- ');
 }
 
 function copyPlaylist(
@@ -55,6 +61,25 @@ const ENTITY_HANDLERS: { [Type in EntityType]: EntityHandler<Entities[Type]> } =
     getName: playlist => playlist.name,
     formatAsText: formatPlaylist,
     createCopy: copyPlaylist,
+  },
+  notes: {
+    getName: note => note.text,
+    formatAsText: note => `${note.lineText}\n${note.text}`.trim(),
+    createCopy: (note, _suffix, { collections }) => collections.notes.create(note),
+  },
+  folders: {
+    getName: folder => folder.name,
+    formatAsText: formatFolder,
+    // The copy goes to the top level, because the parent may be what was deleted.
+    createCopy: (folder, suffix, { collections }) =>
+      collections.folders.create({
+        ...folder,
+        parentId: null,
+        name: appendSuffix(folder.name, suffix),
+        songIds: folder.songIds.filter(songId =>
+          collections.songs.store.getState().items.has(songId),
+        ),
+      }),
   },
 };
 

@@ -10,7 +10,8 @@ import { SongRow } from './SongRow';
 import { SongSearchResults } from './SongSearchResults';
 
 interface BandSongListProps {
-  bandId: string;
+  /** Null lists the shared database. */
+  bandId: string | null;
   query: string;
   onOpenSong: (songId: string) => void;
   onCreateSong: () => void;
@@ -32,11 +33,12 @@ export function BandSongList({
     return <SyncPlaceholder failureTitle={t('songs.loadFailed')} />;
   }
   if (songs.length === 0) {
+    const bandMessage = t(canEdit ? 'songs.emptyEditorMessage' : 'songs.emptyMemberMessage');
     return (
       <EmptyState
         icon={Music}
-        title={t('songs.emptyTitle')}
-        message={t(canEdit ? 'songs.emptyEditorMessage' : 'songs.emptyMemberMessage')}
+        title={t(bandId ? 'songs.emptyTitle' : 'songs.sharedEmptyTitle')}
+        message={bandId ? bandMessage : t('songs.sharedEmptyMessage')}
         refreshControl={refreshControl}
       >
         {canEdit && (

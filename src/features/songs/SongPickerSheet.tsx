@@ -1,6 +1,4 @@
 import Music from 'lucide-react-native/icons/music';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,9 +7,9 @@ import type { Song } from '../../api';
 import {
   BottomSheet,
   Button,
+  CheckboxIcon,
   EmptyState,
   ErrorText,
-  Icon,
   SearchField,
   type SheetProps,
 } from '../../components';
@@ -60,9 +58,7 @@ export function SongPickerSheet({
         aria-checked={isSelected}
         song={song}
         query={resultQuery}
-        trailing={
-          isSelected ? <Icon source={SquareCheck} /> : <Icon source={Square} color="borderStrong" />
-        }
+        trailing={<CheckboxIcon isChecked={isSelected} />}
         onPress={() => toggleSong(song.id)}
       />
     );

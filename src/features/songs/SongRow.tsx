@@ -11,6 +11,8 @@ import { SongIcon } from './SongIcon';
 
 interface SongRowProps extends AccessibilityProps {
   song: Song;
+  /** Defaults to the author. */
+  subtitle?: string;
   /** The search query to highlight. */
   query?: string;
   /** Shown after the key. */
@@ -20,6 +22,7 @@ interface SongRowProps extends AccessibilityProps {
 
 export function SongRow({
   song,
+  subtitle = song.author,
   query = '',
   trailing,
   ...pressableProps
@@ -31,7 +34,7 @@ export function SongRow({
     <ListRow
       leading={<SongIcon song={song} />}
       title={isTitleMatch ? highlight : song.title}
-      subtitle={highlight && !isTitleMatch ? highlight : song.author}
+      subtitle={highlight && !isTitleMatch ? highlight : subtitle}
       trailing={
         <>
           <DownloadIndicator entityId={song.id} />

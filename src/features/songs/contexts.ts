@@ -19,17 +19,32 @@ export function useSong(songId: string | undefined): Song | undefined {
   );
 }
 
-/** Returns the band's songs in the alphabetical order of the user's language. */
-export function useBandSongs(bandId: string): Song[] {
+/** Returns a function that sorts songs in the alphabetical order of the user's language. */
+function useSongSorter(): (songs: readonly Song[]) => Song[] {
   const language = useLanguage();
+  return useMemo(() => createSongSorter(language), [language]);
+}
+
+/** A null `bandId` selects the shared database. */
+export function useBandSongs(bandId: string | null): Song[] {
   const items = useStore(useSongsService().store, state => state.items);
-  const sortSongs = useMemo(() => createSongSorter(language), [language]);
+  const sortSongs = useSongSorter();
   return useMemo(
     () => sortSongs([...items.values()].filter(song => song.bandId === bandId)),
     [bandId, items, sortSongs],
   );
 }
 
-export function useHasLoadedSongs(bandId: string): boolean {
+/** Leaves out the songs that are deleted or that the user cannot read. */
+export function useSongsByIds(songIds: readonly string[]): Song[] {
+  const items = useStore(useSongsService().store, state => state.items);
+  const sortSongs = useSongSorter();
+  return useMemo(
+    () => sortSongs(songIds.flatMap(songId => items.get(songId) ?? [])),
+    [items, songIds, sortSongs],
+  );
+}
+
+export function useHasLoadedSongs(bandId: string | null): boolean {
   return useStore(useSongsService().replicaStore, state => state.loadedBandIds.has(bandId));
 }

@@ -5,3 +5,4 @@ export * from './contexts';
 export * from './songsService';
 export * from './KeyLabel';
 export * from './SongPickerSheet';
+export * from './SongRow';

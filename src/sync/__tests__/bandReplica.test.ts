@@ -29,26 +29,26 @@ beforeEach(() => {
 it('pulls every page', async () => {
   const replica = createReplica();
 
-  await replica.pullChanges(BAND_ID, 2);
+  await replica.pullChanges(BAND_ID, { serverRevision: 2 });
 
   expect(getIds(replica)).toEqual(['a1', 'b2']);
 });
 
 it('applies a tombstone', async () => {
   const replica = createReplica();
-  await replica.pullChanges(BAND_ID, 2);
+  await replica.pullChanges(BAND_ID, { serverRevision: 2 });
 
-  await replica.pullChanges(BAND_ID, 3);
+  await replica.pullChanges(BAND_ID, { serverRevision: 3 });
 
   expect(getIds(replica)).toEqual(['b2']);
 });
 
 it('sends no request when the cache has the server revision', async () => {
-  await createReplica().pullChanges(BAND_ID, 2);
+  await createReplica().pullChanges(BAND_ID, { serverRevision: 2 });
   http.requests.length = 0;
   const replica = createReplica();
 
-  await replica.pullChanges(BAND_ID, 2);
+  await replica.pullChanges(BAND_ID, { serverRevision: 2 });
 
   expect(http.requests).toEqual([]);
   expect(getIds(replica)).toEqual(['a1', 'b2']);
@@ -56,11 +56,11 @@ it('sends no request when the cache has the server revision', async () => {
 
 it('resumes an interrupted pull after the last received page', async () => {
   const [secondPage] = pagesByRevision.splice(1, 1, 'networkError');
-  await expect(createReplica().pullChanges(BAND_ID, 2)).rejects.toThrow();
+  await expect(createReplica().pullChanges(BAND_ID, { serverRevision: 2 })).rejects.toThrow();
   pagesByRevision[1] = secondPage;
   http.requests.length = 0;
 
-  await createReplica().pullChanges(BAND_ID, 2);
+  await createReplica().pullChanges(BAND_ID, { serverRevision: 2 });
 
   expect(http.requests.map(request => request.params.sinceRevision)).toEqual([1]);
 });
@@ -69,11 +69,11 @@ it.each([
   ['deleted', path => fileSystem.deletePath(path)],
   ['corrupt', path => fileSystem.writeFile(path, '{')],
 ])('pulls everything again if a cache file is %s', async (_, damageFile) => {
-  await createReplica().pullChanges(BAND_ID, 2);
+  await createReplica().pullChanges(BAND_ID, { serverRevision: 2 });
   await damageFile(fileSystem.listFilePaths()[0]);
   const replica = createReplica();
 
-  await replica.pullChanges(BAND_ID, 2);
+  await replica.pullChanges(BAND_ID, { serverRevision: 2 });
 
   expect(getIds(replica)).toEqual(['a1', 'b2']);
 });
@@ -82,14 +82,14 @@ it('pulls when the disk is full', async () => {
   fileSystem.setDiskFull(true);
   const replica = createReplica();
 
-  await replica.pullChanges(BAND_ID, 2);
+  await replica.pullChanges(BAND_ID, { serverRevision: 2 });
 
   expect(getIds(replica)).toEqual(['a1', 'b2']);
 });
 
 it('removes a band that is not retained from memory and disk', async () => {
   const replica = createReplica();
-  await replica.pullChanges(BAND_ID, 2);
+  await replica.pullChanges(BAND_ID, { serverRevision: 2 });
 
   await replica.retainBands([]);
 
@@ -107,10 +107,18 @@ it('restores a downloaded song when the cache is empty', async () => {
 
 it('does not restore a song whose deletion the cache has seen', async () => {
   const replica = createReplica();
-  await replica.pullChanges(BAND_ID, 2);
-  await replica.pullChanges(BAND_ID, 3);
+  await replica.pullChanges(BAND_ID, { serverRevision: 2 });
+  await replica.pullChanges(BAND_ID, { serverRevision: 3 });
 
   await replica.restoreItems([firstSong]);
 
   expect(getIds(replica)).toEqual(['b2']);
+});
+
+it('stops between pages when asked to pause', async () => {
+  const replica = createReplica();
+
+  await replica.pullChanges(null, { shouldPause: () => true });
+
+  expect(getIds(replica)).toEqual(['a1']);
 });

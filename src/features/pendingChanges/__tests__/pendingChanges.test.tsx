@@ -90,3 +90,15 @@ it('sends the queue after the user signs in again', async () => {
 
   expect(http.countRequests(UPDATE_ROUTE)).toBe(1);
 });
+
+it("removes another member's overwritten version when the band is lost", async () => {
+  const { platform } = await renderWithEdit({
+    body: { item: song, conflict: { winner: 'request', overwritten: song } },
+  });
+  screen.unmount();
+
+  await renderApp({ platform, bands: [] });
+
+  expect(screen.getByText('Create or join a band')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Review' })).toBeNull();
+});

@@ -1,0 +1,61 @@
+import { listSongs, requestJson } from '../support';
+import { captureScreen, expect, test } from '../support/screenshots';
+import { getChoice } from '../support/songView';
+
+test('library', async ({ account, band, openApp, t }) => {
+  const page = await openApp({ account });
+  await page.getByRole('tab', { name: t('library.title') }).click();
+  await expect(page.getByText(t('library.emptyTitle'))).toBeVisible();
+  await captureScreen(page, 'library-empty');
+
+  const songs = (await listSongs(account, band)).slice(0, 3);
+  const createFolder = (name: string, parentId: string | null = null) =>
+    requestJson<{ id: string }>(account, 'POST', '/folders', {
+      name,
+      parentId,
+      songIds: songs.map(song => song.id),
+    });
+  const parent = await createFolder('Evening hymns');
+  await Promise.all([
+    createFolder('Advent', parent.id),
+    createFolder('To learn', parent.id),
+    createFolder('Weddings'),
+  ]);
+  await page.reload();
+  await page.getByRole('tab', { name: t('library.title') }).click();
+  await expect(page.getByText('Weddings')).toBeVisible();
+  await captureScreen(page, 'library');
+
+  await page.getByText('Evening hymns').click();
+  await captureScreen(page, 'library-folder');
+
+  await page.getByRole('button', { name: t('common.more') }).click();
+  await captureScreen(page, 'library-menu');
+
+  await page.getByRole('button', { name: t('library.removeSongs') }).click();
+  await captureScreen(page, 'library-remove');
+
+  await page.getByRole('button', { name: t('common.done') }).click();
+  await page.getByRole('button', { name: songs[0]?.title }).click();
+  await page.getByRole('button', { name: t('common.more') }).click();
+  await page.getByRole('button', { name: t('library.addToFolder') }).click();
+  await expect(page.getByRole('checkbox').first()).toBeVisible();
+  await captureScreen(page, 'library-add');
+});
+
+test('shared database', async ({ account, openApp, t }) => {
+  const { items } = await requestJson<{ items: { title: string }[] }>(
+    account,
+    'GET',
+    '/songs?shared=1',
+  );
+  const page = await openApp({ account });
+  const songRow = page.getByRole('button', { name: items[0]?.title });
+  await getChoice(page, t('songs.sources.shared')).click();
+  await expect(songRow).toBeVisible();
+  await captureScreen(page, 'shared');
+
+  await songRow.click();
+  await page.getByRole('button', { name: t('common.more') }).click();
+  await captureScreen(page, 'shared-menu');
+});

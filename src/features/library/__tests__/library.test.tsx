@@ -1,0 +1,102 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createBand, createFolder, createSong } from '../../../../dev/testing/factories';
+import {
+  flushPromises,
+  OFFLINE_ROUTES,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../../dev/testing/renderApp';
+
+const song = createSong({ title: 'Vespers' });
+
+async function renderFolder(folder, options = {}) {
+  await renderApp({ songs: [song], folders: [folder], ...options });
+  await openTab('Library');
+  await pressButton(/Hymns/);
+}
+
+it('adds songs from the folder', async () => {
+  await renderFolder(createFolder());
+
+  await pressButton('Add songs');
+  fireEvent.press(screen.getByRole('checkbox', { name: /Vespers/ }));
+  await pressButton(/Add 1/);
+
+  expect(screen.getByRole('button', { name: /Vespers/ })).toBeOnTheScreen();
+});
+
+it('adds a song from Song view', async () => {
+  await renderApp({ songs: [song], folders: [createFolder()], role: 'member' });
+  await pressButton(/Vespers/);
+  await pressButton('More');
+  await pressButton('Add to folder');
+
+  fireEvent.press(await screen.findByRole('checkbox', { name: 'Hymns' }));
+  await flushPromises();
+
+  expect(screen.getByRole('checkbox', { name: 'Hymns' })).toBeChecked();
+});
+
+it('removes two songs that are tapped in quick succession', async () => {
+  const songs = [song, createSong({ title: 'Matins' })];
+  await renderFolder(createFolder({ songIds: songs.map(({ id }) => id) }), { songs });
+  await pressButton('More');
+  await pressButton('Remove songs');
+
+  fireEvent.press(screen.getByRole('button', { name: /Vespers/ }));
+  await pressButton(/Matins/);
+
+  expect(screen.getByText('This folder is empty')).toBeOnTheScreen();
+});
+
+it('renames a folder', async () => {
+  await renderFolder(createFolder());
+  await pressButton('More');
+  await pressButton('Rename folder');
+
+  fireEvent.changeText(await screen.findByLabelText('Folder name'), 'Advent');
+  await pressButton('Save');
+
+  expect(screen.getByRole('heading', { name: 'Advent' })).toBeOnTheScreen();
+});
+
+it('deletes a folder and keeps its songs', async () => {
+  await renderFolder(createFolder({ songIds: [song.id] }));
+  await pressButton('More');
+
+  await pressButton('Delete folder');
+  await pressButton('Delete');
+
+  expect(screen.getByText('Your own folders')).toBeOnTheScreen();
+  await openTab('Songs');
+  expect(screen.getByText('Vespers')).toBeOnTheScreen();
+});
+
+it('counts songs of other bands, but not of a band that the user has left', async () => {
+  const songs = [song, createSong({ bandId: 'youth' }), createSong({ bandId: 'former' })];
+  await renderApp({
+    bands: [createBand(), createBand({ id: 'youth', name: 'Youth Band' })],
+    songs,
+    folders: [createFolder({ songIds: songs.map(({ id }) => id) })],
+  });
+  await pressButton(/Evening Team/);
+
+  await openTab('Library');
+
+  expect(screen.getByText('2 songs')).toBeOnTheScreen();
+});
+
+it.each([
+  ['without a connection', OFFLINE_ROUTES],
+  ['when they are not modified', { 'GET /folders': { status: 304 } }],
+])('lists the stored folders %s', async (_, routes) => {
+  const { platform } = await renderApp({ folders: [createFolder()] });
+  screen.unmount();
+  await renderApp({ platform, routes });
+
+  await openTab('Library');
+
+  expect(screen.getByText('Hymns')).toBeOnTheScreen();
+});
