@@ -1,8 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { LiveView } from '../features/live';
+import { NoteSheetsProvider } from '../features/notes';
 import type { ScreenProps } from './routes';
 
 export function LiveScreen({ navigation }: ScreenProps<'Live'>): ReactElement {
-  return <LiveView onMinimize={navigation.goBack} />;
+  return (
+    <NoteSheetsProvider>
+      <LiveView onMinimize={navigation.goBack} />
+    </NoteSheetsProvider>
+  );
 }

@@ -1,8 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
 import { ScreenHeader } from '../components';
+import { NoteSheetsProvider } from '../features/notes';
 import {
+  ItemNotesButton,
   PagerControlBar,
+  type PagerState,
   PlaylistPager,
   UnavailablePlaylistView,
   usePlaylist,
@@ -17,13 +20,24 @@ export function PlaylistSongScreen({
   const [itemId, setItemId] = useState(route.params.itemId);
   if (!playlist) return <UnavailablePlaylistView reason="missing" onBack={navigation.popToTop} />;
 
+  const renderHeader = ({ entries, index }: PagerState): ReactElement => {
+    const entry = entries[index];
+    return (
+      <ScreenHeader label={playlist.name} onBack={navigation.goBack}>
+        {entry?.song && <ItemNotesButton item={entry.item} song={entry.song} />}
+      </ScreenHeader>
+    );
+  };
+
   return (
-    <PlaylistPager
-      playlist={playlist}
-      itemId={itemId}
-      onItemChange={setItemId}
-      renderHeader={() => <ScreenHeader label={playlist.name} onBack={navigation.goBack} />}
-      renderControlBar={state => <PagerControlBar {...state} />}
-    />
+    <NoteSheetsProvider>
+      <PlaylistPager
+        playlist={playlist}
+        itemId={itemId}
+        onItemChange={setItemId}
+        renderHeader={renderHeader}
+        renderControlBar={state => <PagerControlBar {...state} />}
+      />
+    </NoteSheetsProvider>
   );
 }

@@ -23,7 +23,7 @@ export function ChartLineView({ line, notation, styles }: ChartLineViewProps): R
       return <KeyChangeMarker newKey={line.key} notation={notation} keyStyle={styles.chord} />;
     case 'lyrics':
       return (
-        <View accessible testID="chartLine" style={styles.line}>
+        <View testID="chartLine" style={styles.line}>
           {createWrapUnits(line.segments).map((unit, index) => (
             <LyricWord key={index} unit={unit} isFirst={index === 0} styles={styles} />
           ))}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { createDisplayChart, parseChart } from '../../chart';
 import { useColors } from '../../theme';
@@ -26,6 +27,8 @@ export function ChartSample(): ReactElement[] {
   return sections
     .flatMap(section => section.lines)
     .map(line => (
-      <ChartLineView key={line.lineIndex} line={line} notation={notation} styles={styles} />
+      <View key={line.lineIndex} accessible>
+        <ChartLineView line={line} notation={notation} styles={styles} />
+      </View>
     ));
 }

@@ -1,39 +1,68 @@
-import { memo, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import type { DisplaySection, Notation } from '../../chart';
+import type { DisplayLine, DisplaySection, Notation } from '../../chart';
 import { createThemedStyles, sizes, spacing } from '../../theme';
+import type { ChartNotes } from '../notes';
 import { ChartLineView } from './ChartLineView';
 import type { ChartStyles } from './chartStyles';
+import { LinePressable } from './LinePressable';
 import { MeasuredRow } from './MeasuredRow';
+import { NotesRow } from './NotesRow';
 import type { SetRowHeight } from './scrollController';
 import { SectionHeading } from './SectionHeading';
 
 interface ChartSectionViewProps {
   section: DisplaySection;
   notation: Notation;
+  notes: ChartNotes;
   styles: ChartStyles;
   setRowHeight: SetRowHeight;
   isActive: boolean;
   onPress?: (sectionId: string) => void;
 }
 
+/** Includes the chord-only lines that the lyrics mode hides, whose notes stay visible. */
+function listLineIndexes({ lineStart, lineEnd }: DisplaySection): number[] {
+  return Array.from({ length: lineEnd - lineStart }, (_line, offset) => lineStart + offset);
+}
+
 export const ChartSectionView = memo(function ChartSectionView({
   section,
   notation,
+  notes,
   styles,
   setRowHeight,
   isActive,
   onPress,
 }: ChartSectionViewProps): ReactElement {
   const { highlight } = useStyles();
+  const linesByIndex = new Map(section.lines.map(line => [line.lineIndex, line]));
+  const pressSection = (): void => onPress?.(section.id);
+
+  function renderLine(line: DisplayLine | undefined): ReactElement | null {
+    if (!line) return null;
+    const lineView = <ChartLineView line={line} notation={notation} styles={styles} />;
+    return (
+      <MeasuredRow rowId={line.lineIndex} setRowHeight={setRowHeight}>
+        {notes.canAddNote(line.lineIndex) ? (
+          <LinePressable onPress={pressSection} onAddNote={() => notes.openNote(line.lineIndex)}>
+            {lineView}
+          </LinePressable>
+        ) : (
+          lineView
+        )}
+      </MeasuredRow>
+    );
+  }
+
   // Not accessible as a whole, so that screen readers keep reading line by line.
   return (
     <Pressable
       testID={isActive ? 'activeSection' : undefined}
       accessible={false}
       tabIndex={-1}
-      onPress={() => onPress?.(section.id)}
+      onPress={pressSection}
     >
       {isActive && <View style={highlight} />}
       {section.name !== '' && (
@@ -41,10 +70,11 @@ export const ChartSectionView = memo(function ChartSectionView({
           <SectionHeading name={section.name} isActive={isActive} />
         </MeasuredRow>
       )}
-      {section.lines.map(line => (
-        <MeasuredRow key={line.lineIndex} rowId={line.lineIndex} setRowHeight={setRowHeight}>
-          <ChartLineView line={line} notation={notation} styles={styles} />
-        </MeasuredRow>
+      {listLineIndexes(section).map(lineIndex => (
+        <Fragment key={lineIndex}>
+          {renderLine(linesByIndex.get(lineIndex))}
+          <NotesRow notes={notes} lineIndex={lineIndex} setRowHeight={setRowHeight} />
+        </Fragment>
       ))}
     </Pressable>
   );

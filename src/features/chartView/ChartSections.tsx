@@ -1,77 +1,69 @@
-import { type ReactElement, useDeferredValue, useMemo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { type ReactElement, useMemo } from 'react';
 
-import {
-  type Chart,
-  createDisplayChart,
-  type DisplayChart,
-  type DisplayOptions,
-} from '../../chart';
-import { useColors } from '../../theme';
+import { type Chart, createDisplayChart, type DisplayOptions } from '../../chart';
+import { durationsMs, useColors } from '../../theme';
+import type { ChartNotes } from '../notes';
 import { ChartSectionView } from './ChartSectionView';
-import { createChartStyles, getLineHeightEm } from './chartStyles';
+import { createChartStyles } from './chartStyles';
 import type { SetRowHeight } from './scrollController';
 import { isPlayableSection } from './sectionFocus';
+import { useDebouncedValue } from './useDebouncedValue';
+import { getVisibleLineRange } from './visibleLines';
 
 interface ChartSectionsProps {
   chart: Chart;
   options: DisplayOptions;
+  notes: ChartNotes;
   textSize: number;
   topLineIndex: number;
+  viewportHeightEm: number;
   setRowHeight: SetRowHeight;
   activeSectionId: string | null;
   onSectionPress?: (sectionId: string) => void;
 }
 
-/** The last line that can be visible, assuming that no line wraps. */
-function getBottomLineIndex(chart: DisplayChart, topLineIndex: number, heightEm: number): number {
-  let remainingEm = heightEm;
-  for (const line of chart.sections.flatMap(section => section.lines)) {
-    if (line.lineIndex < topLineIndex || line.type !== 'lyrics') continue;
-    const hasChords = line.segments.some(segment => segment.label.length > 0);
-    remainingEm -= getLineHeightEm(hasChords);
-    if (remainingEm <= 0) return line.lineIndex;
-  }
-  return Infinity;
-}
+// Leaves the frames of the song icon's rotation, and of a quick next tap, to the visible sections.
+const OFFSCREEN_DELAY_MS = durationsMs.long;
 
 /** Updates the visible sections first, so a key tap is painted as fast in a long song. */
 export function ChartSections({
   chart,
   options,
+  notes,
   textSize,
   topLineIndex,
+  viewportHeightEm,
   setRowHeight,
   activeSectionId,
   onSectionPress,
 }: ChartSectionsProps): ReactElement[] {
   const colors = useColors();
-  const windowHeight = useWindowDimensions().height;
   const styles = useMemo(() => createChartStyles(textSize, colors), [textSize, colors]);
   const activeStyles = useMemo(
     () => createChartStyles(textSize, { ...colors, background: colors.accentSurface }),
     [textSize, colors],
   );
-  const displayChart = useMemo(() => createDisplayChart(chart, options), [chart, options]);
-  const deferredStyles = useDeferredValue(styles);
-  const deferredSections = useDeferredValue(displayChart).sections;
-  const hasNewBody = useDeferredValue(chart) !== chart;
+  const current = useMemo(
+    () => ({ ...createDisplayChart(chart, options), chart, styles, notation: options.notation }),
+    [chart, options, styles],
+  );
+  const delayed = useDebouncedValue(current, OFFSCREEN_DELAY_MS);
+  const range = getVisibleLineRange(current, topLineIndex, viewportHeightEm);
 
-  const bottomLineIndex = getBottomLineIndex(displayChart, topLineIndex, windowHeight / textSize);
-
-  return displayChart.sections.map((section, index) => {
-    const isVisible = section.lineEnd > topLineIndex && section.lineStart <= bottomLineIndex;
-    const deferredSection = isVisible || hasNewBody ? undefined : deferredSections[index];
+  return current.sections.map((section, index) => {
+    const isVisible =
+      section.lineEnd > range.firstLineIndex && section.lineStart <= range.lastLineIndex;
+    const source = isVisible || delayed.chart !== chart ? current : delayed;
     const isActive = section.id === activeSectionId;
-    const inactiveStyles = deferredSection ? deferredStyles : styles;
     return (
       <ChartSectionView
         key={section.id}
-        section={deferredSection ?? section}
-        styles={isActive ? activeStyles : inactiveStyles}
+        section={source.sections[index] ?? section}
+        styles={isActive ? activeStyles : source.styles}
+        notation={source.notation}
+        notes={notes}
         isActive={isActive}
         onPress={isPlayableSection(section) ? onSectionPress : undefined}
-        notation={options.notation}
         setRowHeight={setRowHeight}
       />
     );

@@ -1,34 +1,38 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { type DisplayOptions, type Notation, parseChart } from '../../chart';
+import type { Song } from '../../api';
+import { type DisplayOptions, parseChart } from '../../chart';
 import { usePlatform } from '../../platform';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { useUser } from '../auth';
+import { useChartNotes } from '../notes';
 import { ChartSections } from './ChartSections';
 import { MeasuredRow } from './MeasuredRow';
+import { NotesRow } from './NotesRow';
+import { HEADER_ROW_ID } from './scrollAnchor';
 import { findFocusLineIndex, type SectionFocus } from './sectionFocus';
 import { useScrollAnchor } from './useScrollAnchor';
 
 interface ChartViewProps {
-  song: { body: string; notation: Notation };
+  song: Song;
   options: DisplayOptions;
   /** Scrolls with the chart. */
   header: ReactNode;
   focus?: SectionFocus;
 }
 
-// The other rows use their line index, which starts at 0.
-const HEADER_ROW_ID = -1;
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
-/** The scrolling chart. Keeps the screen awake while it is mounted. */
+/** The scrolling chart, inside a NoteSheetsProvider. Keeps the screen awake while it is mounted. */
 export function ChartView({ song, options, header, focus }: ChartViewProps): ReactElement {
   const { wakeLock } = usePlatform();
   const textSize = useUser(user => user.textSize);
-  const windowWidth = useWindowDimensions().width;
+  const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
+  const [viewportHeight, setViewportHeight] = useState(windowHeight);
   const chart = useMemo(() => parseChart(song.body, song.notation), [song.body, song.notation]);
+  const notes = useChartNotes(chart, { song, options });
   const layoutKey = JSON.stringify([options, textSize, windowWidth]);
   const { scrollViewRef, topRowId, controller } = useScrollAnchor(layoutKey);
   const { setRowHeight } = controller;
@@ -52,16 +56,20 @@ export function ChartView({ song, options, header, focus }: ChartViewProps): Rea
         if (controller.trackScroll(nativeEvent)) onManualScroll?.();
       }}
       onScrollBeginDrag={controller.startDrag}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
     >
       <MeasuredRow rowId={HEADER_ROW_ID} setRowHeight={setRowHeight}>
         {header}
       </MeasuredRow>
+      <NotesRow notes={notes} lineIndex={null} setRowHeight={setRowHeight} />
       <ChartSections
         chart={chart}
+        notes={notes}
         textSize={textSize}
         setRowHeight={setRowHeight}
         options={options}
         topLineIndex={topRowId}
+        viewportHeightEm={viewportHeight / (textSize * fontScale)}
         activeSectionId={sectionId}
         onSectionPress={onSectionPress}
       />

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Song } from '../../api';
 import { Screen, ScreenHeader } from '../../components';
-import { useCanEdit } from '../bands';
 import { DownloadButton } from '../downloads';
+import { NotesButton, NoteSheetsProvider } from '../notes';
 import { ChartHeader } from './ChartHeader';
 import { ChartToolbar } from './ChartToolbar';
 import { ChartView } from './ChartView';
@@ -21,7 +21,6 @@ interface SongViewProps {
 
 export function SongView({ song, onBack, onEdit }: SongViewProps): ReactElement {
   const { t } = useTranslation();
-  const canEdit = useCanEdit(song.bandId);
   const { toggleKeyPicker } = useChartPreferencesService();
   const isPickerOpen = useChartPreferences(state => state.isKeyPickerOpen);
   const keySelection = useStoredKeySelection(song);
@@ -29,21 +28,24 @@ export function SongView({ song, onBack, onEdit }: SongViewProps): ReactElement 
   const { options } = display;
 
   return (
-    <Screen isFullWidth hasBottomInset={false}>
-      <ScreenHeader label={t('songs.title')} onBack={onBack}>
-        <DownloadButton song={song} />
-        {canEdit && <SongMenu song={song} options={options} onEdit={onEdit} />}
-      </ScreenHeader>
-      <ChartView
-        song={song}
-        options={options}
-        header={<ChartHeader song={song} options={options} />}
-      />
-      <ChartToolbar
-        display={display}
-        isPickerOpen={isPickerOpen}
-        onTogglePicker={toggleKeyPicker}
-      />
-    </Screen>
+    <NoteSheetsProvider>
+      <Screen isFullWidth hasBottomInset={false}>
+        <ScreenHeader label={t('songs.title')} onBack={onBack}>
+          <NotesButton song={song} options={options} />
+          <DownloadButton song={song} />
+          <SongMenu song={song} options={options} onEdit={onEdit} />
+        </ScreenHeader>
+        <ChartView
+          song={song}
+          options={options}
+          header={<ChartHeader song={song} options={options} />}
+        />
+        <ChartToolbar
+          display={display}
+          isPickerOpen={isPickerOpen}
+          onTogglePicker={toggleKeyPicker}
+        />
+      </Screen>
+    </NoteSheetsProvider>
   );
 }

@@ -7,6 +7,14 @@ export interface ScrollAnchor {
   hiddenFraction: number;
 }
 
+/** A line's row has its line index as its id, which starts at 0. */
+export const HEADER_ROW_ID = -1;
+
+/** The id of the notes under the row `rowId`, which sorts before the next line. */
+export function getNotesRowId(rowId: number): number {
+  return rowId + 0.5;
+}
+
 /** The row at the top of the viewport, or null when the content is not scrolled. */
 export function findScrollAnchor(rowHeights: RowHeights, offset: number): ScrollAnchor | null {
   if (offset <= 0) return null;

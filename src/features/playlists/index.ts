@@ -2,6 +2,7 @@ export * from './BandPlaylists';
 export * from './contexts';
 export * from './DeletePlaylistDialog';
 export * from './FooterButtons';
+export * from './pager/ItemNotesButton';
 export * from './pager/PagerButtons';
 export * from './pager/PagerControlBar';
 export * from './pager/PlaylistPager';

@@ -7,7 +7,7 @@ import type { Playlist } from '../../../api';
 import { AppText, IconButton } from '../../../components';
 import type { LiveSession } from '../../../realtime';
 import { createThemedStyles, layoutStyles } from '../../../theme';
-import type { PagerState } from '../../playlists';
+import { ItemNotesButton, type PagerState } from '../../playlists';
 import { useIsLeading, useLiveService } from '../contexts';
 import { extendPlannedEnd, EXTENSION_MINUTES } from '../endTime/plannedEnd';
 import { useEndWarning } from '../endTime/useEndWarning';
@@ -45,6 +45,7 @@ export function LiveHeader({
     position: pager.index + 1,
     total: pager.entries.length,
   });
+  const canExtend = hasWarning && isLeading && plannedEnd !== null;
   const message = warning ?? (showsSongTitle ? entry?.song?.title : undefined);
 
   return (
@@ -71,12 +72,15 @@ export function LiveHeader({
           </AppText>
         )}
       </View>
-      {hasWarning && isLeading && plannedEnd !== null && (
+      {canExtend && (
         <BarButton
           text={t('live.endTime.extend', { minutes: EXTENSION_MINUTES })}
           color={color}
           onPress={() => updateSession({ plannedEnd: extendPlannedEnd(plannedEnd, Date.now()) })}
         />
+      )}
+      {!canExtend && entry?.song && (
+        <ItemNotesButton item={entry.item} song={entry.song} color={color} />
       )}
       <SongListButton
         playlist={playlist}

@@ -1,0 +1,34 @@
+import { createContext } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { Note } from '../../api';
+import { useRequiredContext } from '../../utils/useRequiredContext';
+import type { NotesService } from './notesService';
+import type { DisplayedSong, NoteTarget } from './noteTargets';
+
+interface NoteSheets {
+  openNoteEditor: (target: NoteTarget) => void;
+  openSongNotes: (displayedSong: DisplayedSong) => void;
+}
+
+export const NotesContext = createContext<NotesService | null>(null);
+export const NoteSheetsContext = createContext<NoteSheets | null>(null);
+
+export function useNotesService(): NotesService {
+  return useRequiredContext(NotesContext);
+}
+
+export function useNoteSheets(): NoteSheets {
+  return useRequiredContext(NoteSheetsContext);
+}
+
+/** The user's notes on one song. The most recently saved note is last. */
+export function useSongNotes(songId: string): Note[] {
+  const selectNotes = useShallow(({ items }: ReturnType<NotesService['store']['getState']>) =>
+    Array.from(items.values())
+      .filter(note => note.songId === songId)
+      .sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt)),
+  );
+  return useStore(useNotesService().store, selectNotes);
+}
