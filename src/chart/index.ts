@@ -2,11 +2,13 @@ export { tokenizeBracket, type BracketToken } from './bracket';
 export { MAX_CAPO_FRET, suggestCapo } from './capo';
 export { parseChord, type Chord } from './chord';
 export * from './display';
+export * from './edit';
 export * from './exportChart';
 export * from './import';
 export {
   formatKey,
   getDiatonicChords,
+  getKeyAccidentals,
   getKeyPitch,
   getPickerKeys,
   getRelativeKey,
@@ -18,7 +20,14 @@ export {
   transposeKey,
   type Key,
 } from './keys';
-export { SEMITONES_PER_OCTAVE, type Notation } from './notes';
+export {
+  formatNoteName,
+  SEMITONES_PER_OCTAVE,
+  spellPitch,
+  type Accidentals,
+  type Notation,
+  type Note,
+} from './notes';
 export * from './parseChart';
 export * from './progression';
 export { getLyricLines, parseDirective } from './syntax';
