@@ -10,7 +10,8 @@ import {
   setForeground,
   test,
 } from './support';
-import { getChoice, openSong } from './support/songView';
+import { getChoice } from './support/songView';
+import { getButton, openEditor } from './support/visualEditor';
 
 const CZECH_CHART = `   G          Ami
 1. Ráno svítá nad řekou,
@@ -64,7 +65,7 @@ async function expectAllKeys(page: Page, minorSuffix: string, formatName = (name
 }
 
 function clickButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
+  return getButton(page, name).click();
 }
 
 async function pasteText(page: Page, t: TFunction, text: string) {
@@ -77,13 +78,6 @@ async function createPastedSong(page: Page, t: TFunction, chart: string) {
   await page.getByLabel(t('editor.title'), { exact: true }).fill('Pasted');
   await pasteText(page, t, chart);
   await clickButton(page, t('common.save'));
-}
-
-async function openEditor(page: Page, t: TFunction, title: string) {
-  await openSong(page, title);
-  await clickButton(page, t('common.more'));
-  await clickButton(page, t('chartView.edit'));
-  await expect(page.getByRole('dialog')).toBeHidden();
 }
 
 test.describe('in Czech', () => {

@@ -2,18 +2,22 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Banner, FormTextField } from '../../components';
-import { createThemedStyles, layoutStyles, sizes, spacing } from '../../theme';
+import { Banner, ErrorText, FormTextField } from '../../components';
+import { layoutStyles, sizes, spacing } from '../../theme';
 import { CollapsedFields } from './CollapsedFields';
+import { useDraftsService } from './contexts';
 import { DetailsRow } from './DetailsRow';
+import type { EditorTab } from './draftsService';
+import { EditorToolbar } from './EditorToolbar';
 import { NotationBanner } from './NotationBanner';
 import type { SongForm } from './songForm';
 import { TextTab } from './TextTab';
 import type { Conversion } from './useConversion';
+import { VisualTab } from './VisualTab';
 
 interface EditorFieldsProps {
   form: SongForm;
@@ -29,14 +33,21 @@ export function EditorFields({
   onOpenDetails,
 }: EditorFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const drafts = useDraftsService();
+  const [tab, setTab] = useState(drafts.getLastTab);
   const insets = useSafeAreaInsets();
   const { control } = form;
-  const { errors } = useFormState({ control, name: 'title' });
+  const { errors } = useFormState({ control, name: ['title', 'body'] });
   const [isBodyFocused, setIsBodyFocused] = useState(false);
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   // Above the keyboard, a small phone has room for either the other fields or the body.
   const isBodyExpanded = isBodyFocused && isKeyboardVisible && !errors.title;
+
+  function selectTab(selectedTab: EditorTab): void {
+    setTab(selectedTab);
+    setIsBodyFocused(false);
+    drafts.setLastTab(selectedTab);
+  }
 
   return (
     <KeyboardAvoidingView
@@ -54,6 +65,7 @@ export function EditorFields({
           />
           <DetailsRow form={form} onPress={onOpenDetails} />
         </View>
+        <EditorToolbar form={form} conversion={conversion} tab={tab} onTabChange={selectTab} />
         {draftBanner}
       </View>
       {isBodyExpanded && <CollapsedFields form={form} />}
@@ -64,20 +76,24 @@ export function EditorFields({
           action={{ label: t('common.undo'), onPress: conversion.undoConversion }}
         />
       )}
-      {(!isBodyExpanded || conversion.canUndo) && (
+      {tab === 'text' && (!isBodyExpanded || conversion.canUndo) && (
         <NotationBanner form={form} onChange={conversion.setNotation} />
       )}
-      <TextTab form={form} conversion={conversion} onFocusChange={setIsBodyFocused} />
+      {errors.body && (
+        <View style={styles.fields}>
+          <ErrorText message={errors.body.message} />
+        </View>
+      )}
+      {tab === 'text' ? (
+        <TextTab form={form} conversion={conversion} onFocusChange={setIsBodyFocused} />
+      ) : (
+        <VisualTab form={form} conversion={conversion} />
+      )}
     </KeyboardAvoidingView>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   hidden: { display: 'none' },
-  fields: {
-    paddingTop: spacing.md,
-    paddingHorizontal: sizes.screenMargin,
-    borderBottomWidth: sizes.borderWidth,
-    borderBottomColor: colors.border,
-  },
-}));
+  fields: { paddingTop: spacing.md, paddingHorizontal: sizes.screenMargin },
+});

@@ -1,13 +1,11 @@
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatKey, getDiatonicChords, getSemitoneShift } from '../../chart';
-import { AppText, Icon } from '../../components';
+import { formatKey, getScaleChords } from '../../chart';
 import { createThemedStyles, sizes, spacing } from '../../theme';
 import { useUser } from '../auth';
-import { InsertButton } from './InsertButton';
+import { PaletteButton } from '../visualEditor';
 
 interface InsertBarProps {
   chordKey: string;
@@ -23,36 +21,22 @@ export function InsertBar({ chordKey, onInsertChord, onAddSection }: InsertBarPr
   const { t } = useTranslation();
   const styles = useStyles();
   const userNotation = useUser(user => user.notation);
-  const chords = getDiatonicChords(chordKey, 'english').sort(
-    (left, right) => getSemitoneShift(chordKey, left) - getSemitoneShift(chordKey, right),
-  );
 
   return (
     <View style={styles.bar}>
       <View style={styles.buttons}>
-        {chords.map(chord => {
+        {getScaleChords(chordKey).map(chord => {
           const name = formatKey(chord, userNotation);
           return (
-            <InsertButton
+            <PaletteButton
               key={chord}
+              chord={name}
               label={t('editor.insertChord', { chord: name })}
               onPress={() => onInsertChord(chord)}
-            >
-              <AppText
-                variant="chord"
-                color="accent"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-                style={styles.chord}
-              >
-                {name}
-              </AppText>
-            </InsertButton>
+            />
           );
         })}
-        <InsertButton label={t('editor.addSection')} onPress={onAddSection}>
-          <Icon source={Plus} size={sizes.smallIcon} />
-        </InsertButton>
+        <PaletteButton label={t('editor.addSection')} onPress={onAddSection} />
       </View>
     </View>
   );
@@ -66,7 +50,6 @@ const useStyles = createThemedStyles(colors => ({
     borderTopWidth: sizes.borderWidth,
     borderTopColor: colors.text,
   },
-  chord: { fontSize: 15 },
   // On a narrow phone the row extends into the margins to keep its touch targets.
   buttons: {
     flexDirection: 'row',

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   formatDirective,
@@ -10,7 +10,7 @@ import {
   hasPlainB,
   SECTION_NAMES,
 } from '../../chart';
-import { AppTextInput, ErrorText } from '../../components';
+import { AppTextInput } from '../../components';
 import { useLanguage } from '../../i18n';
 import { fonts, sizes, spacing } from '../../theme';
 import { InsertBar } from './InsertBar';
@@ -29,7 +29,7 @@ interface TextTabProps {
 export function TextTab({ form, conversion, onFocusChange }: TextTabProps): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
-  const { field, fieldState } = useController({ control, name: 'body' });
+  const { field } = useController({ control, name: 'body' });
   const [key, notation] = useWatch({ control, name: ['key', 'notation'] });
   const { inputProps, cursorIndex, insertText } = useBodyInput(form, conversion);
   const [isSectionSheetOpen, setIsSectionSheetOpen] = useState(false);
@@ -45,11 +45,6 @@ export function TextTab({ form, conversion, onFocusChange }: TextTabProps): Reac
 
   return (
     <>
-      {fieldState.error && (
-        <View style={styles.error}>
-          <ErrorText message={fieldState.error.message} />
-        </View>
-      )}
       <AppTextInput
         {...inputProps}
         multiline
@@ -82,7 +77,6 @@ export function TextTab({ form, conversion, onFocusChange }: TextTabProps): Reac
 }
 
 const styles = StyleSheet.create({
-  error: { paddingHorizontal: sizes.screenMargin, paddingTop: spacing.md },
   input: {
     paddingHorizontal: sizes.screenMargin,
     paddingTop: spacing.md,

@@ -2,6 +2,9 @@ import type { Song } from '../../api';
 import type { UserStorage } from '../../storage';
 import type { SongFormValues } from './songForm';
 
+export const EDITOR_TABS = ['text', 'visual'] as const;
+export type EditorTab = (typeof EDITOR_TABS)[number];
+
 export interface SongDraft {
   /** The song as it was when editing began, or null for a new song. A save is based on it. */
   baseSong: Song | null;
@@ -15,14 +18,21 @@ export interface DraftsService {
   deleteDraft(draftId: string): void;
   /** Deletes the drafts of every other band. */
   retainBands(bandIds: readonly string[]): void;
+  /** The tab in which the editor opens. */
+  getLastTab(): EditorTab;
+  setLastTab(tab: EditorTab): void;
 }
 
 interface DraftsState {
+  lastTab: EditorTab;
   drafts: Record<string, SongDraft>;
 }
 
 export async function createDraftsService(storage: UserStorage): Promise<DraftsService> {
-  const store = await storage.loadPersistedStore<DraftsState>('drafts', { drafts: {} });
+  const store = await storage.loadPersistedStore<DraftsState>('drafts', {
+    drafts: {},
+    lastTab: 'text',
+  });
 
   function deleteDraft(draftId: string): void {
     const { [draftId]: deletedDraft, ...drafts } = store.getState().drafts;
@@ -41,5 +51,7 @@ export async function createDraftsService(storage: UserStorage): Promise<DraftsS
       store.setState(({ drafts }) => ({ drafts: { ...drafts, [draftId]: draft } })),
     deleteDraft,
     retainBands,
+    getLastTab: () => store.getState().lastTab,
+    setLastTab: lastTab => store.setState({ lastTab }),
   };
 }

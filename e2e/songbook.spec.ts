@@ -1,0 +1,77 @@
+import { createSong, expect, getSong, test } from './support';
+import {
+  dragChord,
+  getBox,
+  getButton,
+  moveDragToCell,
+  openVisualEditor,
+  startDrag,
+} from './support/visualEditor';
+
+const VERSE =
+  '{section: Verse}\n[G]Lantern on the water, carry me to the everlasting shore\n[D]Home';
+const CHORUS = '{section: Chorus}\n{x_custom: kept}\n[C G]I will not fear';
+
+test('drags chords onto named syllables of a wrapped row', async ({
+  account,
+  band,
+  openApp,
+  t,
+}) => {
+  const body = `${CHORUS}\n\n${VERSE}\n\n${CHORUS}`;
+  const expectedVerse =
+    '{section: Verse}\nLan[D]tern on the water, carry me to the everlas[Em]ting [G]shore\nHome';
+  const song = await createSong(account, band, { key: 'G', body });
+  const page = await openApp({ account });
+  await openVisualEditor(page, t, song.title);
+  await page.getByTestId('visualEditor').evaluate(element => (element.scrollTop = 120));
+  const syllable = getButton(page, 'ting');
+  const syllableBox = await getBox(syllable);
+  expect(syllableBox.y).toBeGreaterThan((await getBox(getButton(page, 'Lan'))).y);
+
+  await startDrag(getButton(page, t('editor.insertChord', { chord: 'Em' })));
+  const fingerY = await moveDragToCell(syllable);
+  const caretBox = await getBox(page.getByTestId('dropMarker'));
+  await page.mouse.up();
+  await dragChord(
+    getButton(page, t('visualEditor.editChord', { chord: 'G' })),
+    getButton(page, 'shore'),
+  );
+  await dragChord(
+    getButton(page, t('visualEditor.editChord', { chord: 'D' })),
+    getButton(page, 'tern'),
+  );
+  await getButton(page, t('common.save')).click();
+
+  expect(Math.abs(caretBox.x + caretBox.width - syllableBox.x)).toBeLessThanOrEqual(1.5);
+  expect(caretBox.y + caretBox.height).toBeLessThan(fingerY);
+  await expect
+    .poll(() => getSong(account, song.id))
+    .toMatchObject({ body: body.replace(VERSE, expectedVerse) });
+});
+
+test('reorders sections by a drag that scrolls at the edge', async ({
+  account,
+  band,
+  openApp,
+  t,
+}) => {
+  const bridge = `{section: Bridge}${'\n[Em]la la'.repeat(6)}`;
+  const song = await createSong(account, band, { body: [VERSE, bridge, CHORUS].join('\n\n') });
+  const page = await openApp({ account });
+  await openVisualEditor(page, t, song.title);
+  const viewport = await getBox(page.getByTestId('visualEditor'));
+  await expect(getButton(page, 'fear')).not.toBeInViewport();
+
+  await getButton(page, t('visualEditor.moveSection', { name: 'Verse' })).hover();
+  await page.mouse.down();
+  await page.mouse.move(viewport.x + 40, viewport.y + viewport.height - 2, { steps: 8 });
+  await expect(getButton(page, 'fear')).toBeInViewport();
+  await page.mouse.up();
+  await expect(page.getByTestId('sectionName')).toHaveText(['Bridge', 'Chorus', 'Verse']);
+  await getButton(page, t('common.save')).click();
+
+  await expect
+    .poll(() => getSong(account, song.id))
+    .toMatchObject({ body: [bridge, CHORUS, VERSE].join('\n\n') });
+});

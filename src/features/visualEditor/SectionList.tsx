@@ -1,0 +1,79 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import type { SectionRange } from '../../chart';
+import { Button } from '../../components';
+import { layoutStyles, spacing } from '../../theme';
+import { DragOverlay } from './DragOverlay';
+import { useEditor } from './editorController';
+import { SectionView } from './SectionView';
+
+interface SectionListProps {
+  body: string;
+  sections: SectionRange[];
+  onAddSection: () => void;
+}
+
+// Each syllable is a view, so the later sections of a long song mount when they are expanded.
+const INITIALLY_EXPANDED_LINE_COUNT = 24;
+
+export function SectionList({ body, sections, onAddSection }: SectionListProps): ReactElement {
+  const { t } = useTranslation();
+  const { registry, viewportRef, scrollViewProps } = useEditor().drag;
+  const [collapsedIds] = useState(() =>
+    sections
+      .slice(1)
+      .filter(({ start }) => start >= INITIALLY_EXPANDED_LINE_COUNT)
+      .map(({ id }) => id),
+  );
+  const sectionCountRef = useRef(sections.length);
+  const lines = body.split('\n');
+
+  function handleContentSizeChange(width: number, height: number): void {
+    scrollViewProps.onContentSizeChange?.(width, height);
+    const addedSection = sections[sectionCountRef.current];
+    sectionCountRef.current = sections.length;
+    if (addedSection && addedSection.contentStart === addedSection.end) {
+      scrollViewProps.ref.current?.scrollToEnd({ animated: false });
+    }
+  }
+
+  return (
+    <View ref={viewportRef} collapsable={false} style={styles.viewport}>
+      <ScrollView
+        {...scrollViewProps}
+        testID="visualEditor"
+        onContentSizeChange={handleContentSizeChange}
+      >
+        <View ref={registry.contentRef} collapsable={false} style={layoutStyles.screenPadding}>
+          {sections.map((section, index) => (
+            <SectionView
+              key={section.id}
+              section={section}
+              sectionIndex={index}
+              lines={lines.slice(section.contentStart, section.end)}
+              isInitiallyExpanded={!collapsedIds.includes(section.id)}
+            />
+          ))}
+          <View style={styles.footer}>
+            <Button
+              variant="outlined"
+              icon={Plus}
+              label={t('editor.addSection')}
+              onPress={onAddSection}
+            />
+          </View>
+        </View>
+      </ScrollView>
+      <DragOverlay />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A dragged chord is drawn over the palette.
+  viewport: { flex: 1, zIndex: 1 },
+  footer: { paddingVertical: spacing.xl },
+});

@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { parseDirective, type SectionRange } from '../../chart';
+import { TextButton } from '../../components';
+import { layoutStyles, spacing } from '../../theme';
+import { DirectiveLine } from './DirectiveLine';
+import { createViewRef } from './drag/layoutRegistry';
+import { useEditor } from './editorController';
+import { LyricLine } from './LyricLine';
+import { SectionHeader } from './SectionHeader';
+
+interface SectionViewProps {
+  section: SectionRange;
+  sectionIndex: number;
+  /** The section's lines after its tag. */
+  lines: string[];
+  isInitiallyExpanded: boolean;
+}
+
+export function SectionView({
+  section,
+  sectionIndex,
+  lines,
+  isInitiallyExpanded,
+}: SectionViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { drag, openSheet } = useEditor();
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+
+  function renderLine(text: string, index: number): ReactElement {
+    const directive = parseDirective(text);
+    if (directive) return <DirectiveLine key={index} {...directive} />;
+    return <LyricLine key={index} text={text} lineIndex={section.contentStart + index} />;
+  }
+
+  return (
+    <View
+      ref={section.hasTag ? createViewRef(drag.registry.sections, sectionIndex) : null}
+      collapsable={false}
+      testID="editorSection"
+    >
+      <SectionHeader
+        name={section.name || t('visualEditor.unnamedSection')}
+        sectionIndex={sectionIndex}
+        lineCount={lines.filter(line => line.trim() !== '' && !parseDirective(line)).length}
+        canMove={section.hasTag}
+        isExpanded={isExpanded}
+        onExpandedChange={setIsExpanded}
+      />
+      {isExpanded && lines.map(renderLine)}
+      {isExpanded && (
+        <View style={styles.footer}>
+          <View style={layoutStyles.fill}>
+            <LyricLine isNewLine text="" lineIndex={section.end} />
+          </View>
+          <View style={styles.lyricsButton}>
+            <TextButton
+              label={t('visualEditor.editLyrics')}
+              onPress={() => openSheet({ type: 'lyrics', sectionIndex })}
+            />
+          </View>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  lyricsButton: { marginTop: spacing.sm },
+});

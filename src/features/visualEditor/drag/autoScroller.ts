@@ -1,0 +1,56 @@
+import { createRef, type RefObject } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
+
+import { getScrollVelocity } from './geometry';
+
+export interface AutoScroller {
+  scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
+  getOffset(): number;
+  /** Scrolls while `fingerY` stays near an edge of the viewport. */
+  trackFinger(fingerY: number, viewportHeight: number): void;
+  stopScrolling(): void;
+}
+
+// A drag from the palette crosses the bottom edge, which must not scroll.
+const SCROLL_DELAY_MS = 300;
+const FRAME_INTERVAL_MS = 16;
+
+export function createAutoScroller(onScrolled: () => void): AutoScroller {
+  const ref = createRef<ScrollView>();
+  const layout = { offset: 0, contentHeight: 0, viewportHeight: 0 };
+  let velocity = 0;
+  let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+  function scrollOneFrame(): void {
+    const maxOffset = layout.contentHeight - layout.viewportHeight;
+    layout.offset = Math.max(0, Math.min(maxOffset, layout.offset + velocity * FRAME_INTERVAL_MS));
+    ref.current?.scrollTo({ y: layout.offset, animated: false });
+    timeoutId = setTimeout(scrollOneFrame, FRAME_INTERVAL_MS);
+    onScrolled();
+  }
+
+  function stopScrolling(): void {
+    if (timeoutId !== undefined) clearTimeout(timeoutId);
+    timeoutId = undefined;
+  }
+
+  return {
+    scrollViewProps: {
+      ref,
+      scrollEventThrottle: FRAME_INTERVAL_MS,
+      onContentSizeChange: (_width, height) => (layout.contentHeight = height),
+      onScroll: ({ nativeEvent }) => {
+        // The events of `scrollTo` arrive late and would move the offset back.
+        if (timeoutId === undefined) layout.offset = nativeEvent.contentOffset.y;
+      },
+    },
+    getOffset: () => layout.offset,
+    trackFinger(fingerY, viewportHeight) {
+      layout.viewportHeight = viewportHeight;
+      velocity = getScrollVelocity(fingerY, viewportHeight);
+      if (velocity === 0) stopScrolling();
+      else timeoutId ??= setTimeout(scrollOneFrame, SCROLL_DELAY_MS);
+    },
+    stopScrolling,
+  };
+}

@@ -1,0 +1,139 @@
+import { createRef, type RefObject } from 'react';
+import type { View } from 'react-native';
+import { createStore, type StoreApi } from 'zustand';
+
+import type { ChordLocation } from '../../../chart';
+import { type AutoScroller, createAutoScroller } from './autoScroller';
+import type { Point, Rect } from './geometry';
+import {
+  createHitTester,
+  createLayoutRegistry,
+  type DropTarget,
+  type HitTester,
+  type LayoutRegistry,
+} from './layoutRegistry';
+
+export interface ChordItem {
+  type: 'chord';
+  /** In the user's notation. */
+  label: string;
+  /** In the song's notation. */
+  content: string;
+  /** Null for a chord from the palette. */
+  source: ChordLocation | null;
+}
+
+export type DragItem = ChordItem | { type: 'section'; label: string; sectionIndex: number };
+
+export interface Drag {
+  item: DragItem;
+  /** Relative to the viewport. */
+  finger: Point;
+  scrollOffset: number;
+  target: DropTarget | null;
+}
+
+/** Takes points relative to the window. */
+export interface DragController {
+  store: StoreApi<{ drag: Drag | null }>;
+  registry: LayoutRegistry;
+  viewportRef: RefObject<View | null>;
+  scrollViewProps: AutoScroller['scrollViewProps'];
+  startDrag(item: DragItem, point: Point): void;
+  moveDrag(point: Point): void;
+  finishDrag(): Promise<void>;
+  cancelDrag(): void;
+}
+
+interface DragSession {
+  item: DragItem;
+  startY: number;
+  point: Point;
+  /** Grows with vertical movement, so that a chord dragged sideways stays on its row. */
+  caretOffset: number;
+  viewport: Promise<Rect>;
+  hitTester: HitTester;
+}
+
+const MAX_CARET_OFFSET_PT = 36;
+
+function measureViewport(view: View): Promise<Rect> {
+  return new Promise(resolve => {
+    view.measure((_left, _top, width, height, x, y) => resolve({ x, y, width, height }));
+  });
+}
+
+async function resolveDrag(session: DragSession, scrollOffset: number): Promise<Drag> {
+  const { item, point, caretOffset, hitTester } = session;
+  const viewport = await session.viewport;
+  const finger = { x: point.x - viewport.x, y: point.y - viewport.y };
+  const drag = { item, finger, scrollOffset };
+  if (item.type === 'section') {
+    const y = scrollOffset + Math.max(0, Math.min(viewport.height, finger.y));
+    return { ...drag, target: await hitTester.findSection({ x: finger.x, y }, item.sectionIndex) };
+  }
+  if (finger.y < 0 || finger.y > viewport.height) return { ...drag, target: null };
+
+  const y = scrollOffset + Math.max(0, finger.y - caretOffset);
+  return { ...drag, target: await hitTester.findCell({ x: finger.x, y }) };
+}
+
+export function createDragController(
+  onDrop: (item: DragItem, target: DropTarget) => void,
+): DragController {
+  const store = createStore<{ drag: Drag | null }>(() => ({ drag: null }));
+  const registry = createLayoutRegistry();
+  const viewportRef = createRef<View>();
+  const scroller = createAutoScroller(() => void publishDrag());
+  let session: DragSession | null = null;
+
+  async function publishDrag(): Promise<void> {
+    const measuredSession = session;
+    if (!measuredSession) return;
+    const viewport = await measuredSession.viewport;
+    const drag = await resolveDrag(measuredSession, scroller.getOffset());
+    if (session !== measuredSession) return;
+    scroller.trackFinger(drag.finger.y, viewport.height);
+    store.setState({ drag });
+  }
+
+  function startDrag(item: DragItem, point: Point): void {
+    if (!viewportRef.current) return;
+    const viewport = measureViewport(viewportRef.current);
+    const hitTester = createHitTester(registry);
+    session = { item, point, viewport, hitTester, startY: point.y, caretOffset: 0 };
+    void publishDrag();
+  }
+
+  function moveDrag(point: Point): void {
+    if (!session) return;
+    const distanceY = Math.min(MAX_CARET_OFFSET_PT, Math.abs(point.y - session.startY));
+    session = { ...session, point, caretOffset: Math.max(session.caretOffset, distanceY) };
+    void publishDrag();
+  }
+
+  function cancelDrag(): void {
+    session = null;
+    scroller.stopScrolling();
+    store.setState({ drag: null });
+  }
+
+  async function finishDrag(): Promise<void> {
+    if (!session) return;
+    const { item, target } = await resolveDrag(session, scroller.getOffset());
+    if (target) onDrop(item, target);
+    cancelDrag();
+  }
+
+  const { scrollViewProps } = scroller;
+  return {
+    store,
+    registry,
+    viewportRef,
+    scrollViewProps,
+    startDrag,
+    moveDrag,
+    finishDrag,
+    cancelDrag,
+  };
+}

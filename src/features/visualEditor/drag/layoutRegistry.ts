@@ -1,0 +1,112 @@
+import { createRef, type RefObject } from 'react';
+import type { View } from 'react-native';
+
+import type { ChordPosition, LineCell } from '../../../chart';
+import { findNearest, type Point, type Rect } from './geometry';
+
+/** The mounted views of one kind, each with what it shows. */
+export type ViewMap<Value> = Map<View, Value>;
+
+export interface RegisteredLine extends Pick<ChordPosition, 'lineIndex' | 'isNewLine'> {
+  cells: ViewMap<LineCell>;
+}
+
+export interface LayoutRegistry {
+  /** Every rectangle is relative to this view, so scrolling changes none. */
+  contentRef: RefObject<View | null>;
+  lines: ViewMap<RegisteredLine>;
+  /** The index of each section that can move. */
+  sections: ViewMap<number>;
+}
+
+export type DropTarget =
+  | { type: 'cell'; position: ChordPosition; rect: Rect }
+  | { type: 'section'; sectionIndex: number; y: number };
+
+export interface HitTester {
+  findCell(point: Point): Promise<DropTarget | null>;
+  findSection(point: Point, sourceIndex: number): Promise<DropTarget | null>;
+}
+
+interface MeasuredView<Value> {
+  value: Value;
+  rect: Rect;
+}
+
+// Farther from every line, such as over collapsed sections, a drop does nothing.
+const MAX_LINE_DISTANCE_PT = 40;
+
+export function createLayoutRegistry(): LayoutRegistry {
+  return { contentRef: createRef(), lines: new Map(), sections: new Map() };
+}
+
+/** Returns a ref callback that keeps its view in `views` while it is mounted. */
+export function createViewRef<Value>(
+  views: ViewMap<Value>,
+  value: Value,
+): (view: View | null) => void {
+  let mountedView: View | null = null;
+  return view => {
+    if (mountedView) views.delete(mountedView);
+    if (view) views.set(view, value);
+    mountedView = view;
+  };
+}
+
+export function getCellPosition(line: RegisteredLine, cell: LineCell): ChordPosition {
+  const { lineIndex, isNewLine } = line;
+  return { lineIndex, isNewLine, offset: cell.offset, chordIndex: cell.chordIndex };
+}
+
+async function measureViews<Value>(
+  views: ViewMap<Value>,
+  content: View | null,
+): Promise<MeasuredView<Value>[]> {
+  if (!content) return [];
+  const measurements = Array.from(
+    views,
+    ([view, value]) =>
+      new Promise<MeasuredView<Value>[]>(resolve => {
+        view.measureLayout(
+          content,
+          // Rounding gives the cells of one row the same vertical distance from a point.
+          (x, y, width, height) =>
+            resolve([{ value, rect: { x, y: Math.round(y), width, height: Math.round(height) } }]),
+          () => resolve([]),
+        );
+      }),
+  );
+  return (await Promise.all(measurements)).flat();
+}
+
+/** Valid for one drag, during which the layout is constant. Measures cells on first use. */
+export function createHitTester({ contentRef, lines, sections }: LayoutRegistry): HitTester {
+  const measuredLines = measureViews(lines, contentRef.current);
+  const measuredSections = measureViews(sections, contentRef.current);
+  const measuredCells = new Map<RegisteredLine, Promise<MeasuredView<LineCell>[]>>();
+
+  async function findCell(point: Point): Promise<DropTarget | null> {
+    const line = findNearest(await measuredLines, point);
+    if (!line) return null;
+    const { y, height } = line.rect;
+    if (Math.max(y - point.y, point.y - y - height) > MAX_LINE_DISTANCE_PT) return null;
+
+    const cells =
+      measuredCells.get(line.value) ?? measureViews(line.value.cells, contentRef.current);
+    measuredCells.set(line.value, cells);
+    const cell = findNearest(await cells, point);
+    return (
+      cell && { type: 'cell', position: getCellPosition(line.value, cell.value), rect: cell.rect }
+    );
+  }
+
+  async function findSection(point: Point, sourceIndex: number): Promise<DropTarget | null> {
+    const section = findNearest(await measuredSections, point);
+    if (!section || section.value === sourceIndex) return null;
+    const { y, height } = section.rect;
+    const edgeY = section.value > sourceIndex ? y + height : y;
+    return { type: 'section', sectionIndex: section.value, y: edgeY };
+  }
+
+  return { findCell, findSection };
+}

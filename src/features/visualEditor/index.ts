@@ -1,0 +1,2 @@
+export * from './PaletteButton';
+export * from './VisualEditor';
