@@ -1,5 +1,6 @@
 import { createSong, expect, getSong, test } from './support';
 import {
+  createTouchscreen,
   dragChord,
   getBox,
   getButton,
@@ -74,4 +75,30 @@ test('reorders sections by a drag that scrolls at the edge', async ({
   await expect
     .poll(() => getSong(account, song.id))
     .toMatchObject({ body: [bridge, CHORUS, VERSE].join('\n\n') });
+});
+
+test('drags a chord by touch to the end of a long song', async ({ account, band, openApp, t }) => {
+  const middleLines = '\nLantern on the water, carry me to the everlasting shore'.repeat(14);
+  const body = `{section: Verse}\n[D]Start${middleLines}\nA men`;
+  const song = await createSong(account, band, { body });
+  const page = await openApp({ account, hasTouch: true });
+  await openVisualEditor(page, t, song.title);
+  const touchscreen = await createTouchscreen(page);
+  const viewport = await getBox(page.getByTestId('visualEditor'));
+  const chord = await getBox(getButton(page, t('visualEditor.editChord', { chord: 'D' })));
+
+  await touchscreen.sendTouch('touchStart', chord.x + 10, chord.y + 20);
+  await expect(page.getByTestId('dropMarker')).toBeVisible();
+  await touchscreen.sendTouch('touchMove', chord.x, viewport.y + viewport.height - 2);
+  await expect(getButton(page, t('editor.addSection'))).toBeInViewport({ ratio: 1 });
+  await touchscreen.sendTouch('touchMove', chord.x, viewport.y + viewport.height / 2);
+  await getButton(page, 'men').scrollIntoViewIfNeeded();
+  const syllable = await getBox(getButton(page, 'men'));
+  await touchscreen.sendTouch('touchMove', syllable.x + 10, syllable.y + syllable.height);
+  await touchscreen.releaseTouch();
+  await getButton(page, t('common.save')).click();
+
+  await expect
+    .poll(() => getSong(account, song.id))
+    .toMatchObject({ body: `{section: Verse}\nStart${middleLines}\nA [D]men` });
 });

@@ -57,3 +57,19 @@ export async function dragChord(chord: Locator, cell: Locator): Promise<void> {
   await moveDragToCell(cell);
   await cell.page().mouse.up();
 }
+
+interface Touchscreen {
+  sendTouch(type: 'touchStart' | 'touchMove', x: number, y: number): Promise<unknown>;
+  releaseTouch(): Promise<unknown>;
+}
+
+/** Playwright's own touchscreen only taps. */
+export async function createTouchscreen(page: Page): Promise<Touchscreen> {
+  const session = await page.context().newCDPSession(page);
+  return {
+    sendTouch: (type, x, y) =>
+      session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x, y }] }),
+    releaseTouch: () =>
+      session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] }),
+  };
+}

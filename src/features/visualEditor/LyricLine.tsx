@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useLayoutEffect, useState } from 'react';
+import { memo, type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -6,6 +6,7 @@ import type { ChordPosition } from '../../chart';
 import { createViewRef, type RegisteredLine } from './drag/layoutRegistry';
 import { useEditor } from './editorController';
 import { LineCells } from './LineCells';
+import { CHORD_ROW_HEIGHT_PT, LYRIC_ROW_HEIGHT_PT } from './metrics';
 
 interface LyricLineProps {
   text: string;
@@ -13,6 +14,8 @@ interface LyricLineProps {
   /** The line is not in the body until it receives a chord. */
   isNewLine?: boolean;
 }
+
+const INITIALLY_MOUNTED_LINE_COUNT = 20;
 
 export const LyricLine = memo(function LyricLine({
   text,
@@ -35,15 +38,29 @@ export const LyricLine = memo(function LyricLine({
     return target?.type === 'cell' ? selectOwnPosition(target.position) : null;
   });
   const activePosition = dropPosition ?? selection;
+  const isMounted = useStore(
+    drag.lineWindow.store,
+    ({ isMountedByLine }) =>
+      text === '' || (isMountedByLine.get(line) ?? lineIndex < INITIALLY_MOUNTED_LINE_COUNT),
+  );
+  const heightRef = useRef(CHORD_ROW_HEIGHT_PT + LYRIC_ROW_HEIGHT_PT);
 
   return (
-    <View ref={createViewRef(drag.registry.lines, line)} collapsable={false} testID="editorLine">
-      <LineCells
-        text={text}
-        line={line}
-        activeOffset={activePosition?.offset}
-        activeChordIndex={activePosition?.chordIndex}
-      />
+    <View
+      ref={createViewRef(drag.registry.lines, line)}
+      collapsable={false}
+      testID="editorLine"
+      onLayout={({ nativeEvent }) => (heightRef.current = nativeEvent.layout.height)}
+      style={!isMounted && { height: heightRef.current }}
+    >
+      {isMounted && (
+        <LineCells
+          text={text}
+          line={line}
+          activeOffset={activePosition?.offset}
+          activeChordIndex={activePosition?.chordIndex}
+        />
+      )}
     </View>
   );
 });

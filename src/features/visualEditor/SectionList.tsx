@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -16,20 +16,15 @@ interface SectionListProps {
   onAddSection: () => void;
 }
 
-// Each syllable is a view, so the later sections of a long song mount when they are expanded.
-const INITIALLY_EXPANDED_LINE_COUNT = 24;
-
 export function SectionList({ body, sections, onAddSection }: SectionListProps): ReactElement {
   const { t } = useTranslation();
-  const { registry, viewportRef, scrollViewProps } = useEditor().drag;
-  const [collapsedIds] = useState(() =>
-    sections
-      .slice(1)
-      .filter(({ start }) => start >= INITIALLY_EXPANDED_LINE_COUNT)
-      .map(({ id }) => id),
-  );
+  const { registry, viewportRef, scrollViewProps, refreshLayout } = useEditor().drag;
   const sectionCountRef = useRef(sections.length);
   const lines = body.split('\n');
+  const sectionsKey = JSON.stringify(sections);
+
+  // Reordered sections move lines without changing the content size.
+  useEffect(refreshLayout, [refreshLayout, sectionsKey]);
 
   function handleContentSizeChange(width: number, height: number): void {
     scrollViewProps.onContentSizeChange?.(width, height);
@@ -51,10 +46,9 @@ export function SectionList({ body, sections, onAddSection }: SectionListProps):
           {sections.map((section, index) => (
             <SectionView
               key={section.id}
-              section={section}
+              {...section}
               sectionIndex={index}
-              lines={lines.slice(section.contentStart, section.end)}
-              isInitiallyExpanded={!collapsedIds.includes(section.id)}
+              content={lines.slice(section.contentStart, section.end).join('\n')}
             />
           ))}
           <View style={styles.footer}>

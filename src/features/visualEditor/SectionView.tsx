@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,23 +11,21 @@ import { useEditor } from './editorController';
 import { LyricLine } from './LyricLine';
 import { SectionHeader } from './SectionHeader';
 
-interface SectionViewProps {
-  section: SectionRange;
+interface SectionViewProps extends SectionRange {
   sectionIndex: number;
   /** The section's lines after its tag. */
-  lines: string[];
-  isInitiallyExpanded: boolean;
+  content: string;
 }
 
-export function SectionView({
-  section,
+export const SectionView = memo(function SectionView({
   sectionIndex,
-  lines,
-  isInitiallyExpanded,
+  content,
+  ...section
 }: SectionViewProps): ReactElement {
   const { t } = useTranslation();
   const { drag, openSheet } = useEditor();
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const [isExpanded, setIsExpanded] = useState(true);
+  const lines = section.contentStart < section.end ? content.split('\n') : [];
 
   function renderLine(text: string, index: number): ReactElement {
     const directive = parseDirective(text);
@@ -65,7 +63,7 @@ export function SectionView({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },

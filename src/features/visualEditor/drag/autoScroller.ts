@@ -6,8 +6,9 @@ import { getScrollVelocity } from './geometry';
 export interface AutoScroller {
   scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
   getOffset(): number;
+  getViewportHeight(): number;
   /** Scrolls while `fingerY` stays near an edge of the viewport. */
-  trackFinger(fingerY: number, viewportHeight: number): void;
+  trackFinger(fingerY: number): void;
   stopScrolling(): void;
 }
 
@@ -15,7 +16,7 @@ export interface AutoScroller {
 const SCROLL_DELAY_MS = 300;
 const FRAME_INTERVAL_MS = 16;
 
-export function createAutoScroller(onScrolled: () => void): AutoScroller {
+export function createAutoScroller(onScrolled: () => void, onResized: () => void): AutoScroller {
   const ref = createRef<ScrollView>();
   const layout = { offset: 0, contentHeight: 0, viewportHeight: 0 };
   let velocity = 0;
@@ -38,16 +39,25 @@ export function createAutoScroller(onScrolled: () => void): AutoScroller {
     scrollViewProps: {
       ref,
       scrollEventThrottle: FRAME_INTERVAL_MS,
-      onContentSizeChange: (_width, height) => (layout.contentHeight = height),
+      onLayout: ({ nativeEvent }) => {
+        layout.viewportHeight = nativeEvent.layout.height;
+        onResized();
+      },
+      onContentSizeChange: (_width, height) => {
+        layout.contentHeight = height;
+        onResized();
+      },
       onScroll: ({ nativeEvent }) => {
         // The events of `scrollTo` arrive late and would move the offset back.
-        if (timeoutId === undefined) layout.offset = nativeEvent.contentOffset.y;
+        if (timeoutId !== undefined) return;
+        layout.offset = nativeEvent.contentOffset.y;
+        onScrolled();
       },
     },
     getOffset: () => layout.offset,
-    trackFinger(fingerY, viewportHeight) {
-      layout.viewportHeight = viewportHeight;
-      velocity = getScrollVelocity(fingerY, viewportHeight);
+    getViewportHeight: () => layout.viewportHeight,
+    trackFinger(fingerY) {
+      velocity = getScrollVelocity(fingerY, layout.viewportHeight);
       if (velocity === 0) stopScrolling();
       else timeoutId ??= setTimeout(scrollOneFrame, SCROLL_DELAY_MS);
     },

@@ -12,6 +12,7 @@ import {
   type HitTester,
   type LayoutRegistry,
 } from './layoutRegistry';
+import { createLineWindow, type LineWindow } from './lineWindow';
 
 export interface ChordItem {
   type: 'chord';
@@ -37,8 +38,11 @@ export interface Drag {
 export interface DragController {
   store: StoreApi<{ drag: Drag | null }>;
   registry: LayoutRegistry;
+  lineWindow: LineWindow;
   viewportRef: RefObject<View | null>;
   scrollViewProps: AutoScroller['scrollViewProps'];
+  /** Call it when lines have moved. */
+  refreshLayout(): void;
   startDrag(item: DragItem, point: Point): void;
   moveDrag(point: Point): void;
   finishDrag(): Promise<void>;
@@ -56,6 +60,7 @@ interface DragSession {
 }
 
 const MAX_CARET_OFFSET_PT = 36;
+const WINDOW_STEP_PT = 100;
 
 function measureViewport(view: View): Promise<Rect> {
   return new Promise(resolve => {
@@ -84,16 +89,29 @@ export function createDragController(
   const store = createStore<{ drag: Drag | null }>(() => ({ drag: null }));
   const registry = createLayoutRegistry();
   const viewportRef = createRef<View>();
-  const scroller = createAutoScroller(() => void publishDrag());
+  const lineWindow = createLineWindow(registry);
+  const scroller = createAutoScroller(handleScroll, refreshLayout);
   let session: DragSession | null = null;
+  let windowTop = 0;
+
+  function refreshLayout(): void {
+    windowTop = scroller.getOffset();
+    const windowBottom = windowTop + scroller.getViewportHeight();
+    void lineWindow.updateWindow(windowTop, windowBottom, session !== null);
+    if (session) session.hitTester = createHitTester(registry);
+  }
+
+  function handleScroll(): void {
+    if (Math.abs(scroller.getOffset() - windowTop) > WINDOW_STEP_PT) refreshLayout();
+    void publishDrag();
+  }
 
   async function publishDrag(): Promise<void> {
     const measuredSession = session;
     if (!measuredSession) return;
-    const viewport = await measuredSession.viewport;
     const drag = await resolveDrag(measuredSession, scroller.getOffset());
     if (session !== measuredSession) return;
-    scroller.trackFinger(drag.finger.y, viewport.height);
+    scroller.trackFinger(drag.finger.y);
     store.setState({ drag });
   }
 
@@ -108,7 +126,8 @@ export function createDragController(
   function moveDrag(point: Point): void {
     if (!session) return;
     const distanceY = Math.min(MAX_CARET_OFFSET_PT, Math.abs(point.y - session.startY));
-    session = { ...session, point, caretOffset: Math.max(session.caretOffset, distanceY) };
+    session.point = point;
+    session.caretOffset = Math.max(session.caretOffset, distanceY);
     void publishDrag();
   }
 
@@ -129,6 +148,8 @@ export function createDragController(
   return {
     store,
     registry,
+    lineWindow,
+    refreshLayout,
     viewportRef,
     scrollViewProps,
     startDrag,

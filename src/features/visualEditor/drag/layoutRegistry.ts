@@ -58,7 +58,7 @@ export function getCellPosition(line: RegisteredLine, cell: LineCell): ChordPosi
   return { lineIndex, isNewLine, offset: cell.offset, chordIndex: cell.chordIndex };
 }
 
-async function measureViews<Value>(
+export async function measureViews<Value>(
   views: ViewMap<Value>,
   content: View | null,
 ): Promise<MeasuredView<Value>[]> {
@@ -79,11 +79,10 @@ async function measureViews<Value>(
   return (await Promise.all(measurements)).flat();
 }
 
-/** Valid for one drag, during which the layout is constant. Measures cells on first use. */
+/** Valid until the height of a line changes. */
 export function createHitTester({ contentRef, lines, sections }: LayoutRegistry): HitTester {
   const measuredLines = measureViews(lines, contentRef.current);
   const measuredSections = measureViews(sections, contentRef.current);
-  const measuredCells = new Map<RegisteredLine, Promise<MeasuredView<LineCell>[]>>();
 
   async function findCell(point: Point): Promise<DropTarget | null> {
     const line = findNearest(await measuredLines, point);
@@ -91,10 +90,7 @@ export function createHitTester({ contentRef, lines, sections }: LayoutRegistry)
     const { y, height } = line.rect;
     if (Math.max(y - point.y, point.y - y - height) > MAX_LINE_DISTANCE_PT) return null;
 
-    const cells =
-      measuredCells.get(line.value) ?? measureViews(line.value.cells, contentRef.current);
-    measuredCells.set(line.value, cells);
-    const cell = findNearest(await cells, point);
+    const cell = findNearest(await measureViews(line.value.cells, contentRef.current), point);
     return (
       cell && { type: 'cell', position: getCellPosition(line.value, cell.value), rect: cell.rect }
     );
