@@ -1,3 +1,5 @@
+import { importChart } from './import';
+import { escapeBody, escapeDirectiveValue, VERBATIM_DIRECTIVE } from './import/verbatim';
 import { formatKey } from './keys';
 import type { Notation } from './notes';
 
@@ -11,8 +13,7 @@ export interface ExportedSong {
   body: string;
 }
 
-/** Returns ChordPro text from which `importChart` restores every field of `song`. */
-export function exportChart(song: ExportedSong): string {
+function formatHeader(song: ExportedSong): string {
   const directives = {
     title: song.title,
     artist: song.author,
@@ -21,8 +22,28 @@ export function exportChart(song: ExportedSong): string {
     time: song.timeSignature,
     x_notation: song.notation,
   };
-  const headerLines = Object.entries(directives)
+  return Object.entries(directives)
     .filter(([, value]) => value !== '')
-    .map(([name, value]) => `{${name}: ${value}}`);
-  return `${headerLines.join('\n')}\n\n${song.body}`;
+    .map(([name, value]) => `{${name}: ${value}}`)
+    .join('\n');
+}
+
+function importsUnchanged(text: string, song: ExportedSong): boolean {
+  const options = { defaultNotation: song.notation, language: 'en' } as const;
+  const { title, author = '', body } = importChart(text, options);
+  return title === song.title && author === song.author && body === song.body;
+}
+
+/**
+ * Returns ChordPro text from which `importChart` restores every field of `song`. The text is marked
+ * as verbatim only if import would alter it, as with a brace in the title or a tab in the body.
+ */
+export function exportChart(song: ExportedSong): string {
+  const text = `${formatHeader(song)}\n\n${song.body}`;
+  if (importsUnchanged(text, song)) return text;
+
+  const title = escapeDirectiveValue(song.title);
+  const author = escapeDirectiveValue(song.author);
+  const header = formatHeader({ ...song, title, author });
+  return `${header}\n${VERBATIM_DIRECTIVE}\n\n${escapeBody(song.body)}`;
 }

@@ -11,6 +11,7 @@ import { CHORD_REFERENCE, resolveChordReferences, resolveSectionReferences } fro
 import { readSourceLine } from './sourceLines';
 import type { KnownFields } from './titleLines';
 import { detectTonality, type Tonality } from './tonality';
+import { parseVerbatimChart } from './verbatim';
 import type { ChartLanguage } from './vocabulary';
 
 export interface ImportOptions {
@@ -75,6 +76,11 @@ function importForeignFormat(textLines: string[], options: ImportOptions): Impor
 
 /** Converts a chart, as people write and publish them, to the stored format. Never throws. */
 export function importChart(text: string, options: ImportOptions): ImportedSong {
+  const verbatimChart = parseVerbatimChart(text, options.isInsideSection);
+  if (verbatimChart) {
+    const { body, metadata } = verbatimChart;
+    return createSong(body, metadata, detectTonality(body, options.defaultNotation, metadata));
+  }
   const lines = splitNormalizedLines(text);
   if (lines.some(isSectionTag)) return importStoredFormat(lines, options);
   return importForeignFormat(lines, options);
