@@ -1,6 +1,7 @@
 from starlette.middleware.cors import CORSMiddleware
 from starlette.types import ASGIApp
 
+from dev.server.database_name import router as database_name_router
 from dev.server.mail import MemoryMailer, create_mail_router
 from dev.server.memory import router as memory_router
 from dev.server.song_batches import router as song_batches_router
@@ -23,6 +24,7 @@ def create_dev_app(database_url: str, mailer: MemoryMailer) -> ASGIApp:
     app.include_router(create_mail_router(mailer))
     app.include_router(song_batches_router)
     app.include_router(memory_router)
+    app.include_router(database_name_router)
     # Unlike add_middleware, wrapping also puts CORS headers on a 500. Without them the browser
     # preview would report a server error as a network failure.
     return CORSMiddleware(

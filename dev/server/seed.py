@@ -1,5 +1,6 @@
 """Fills an empty database with the accounts, songs and playlists in dev/seed/."""
 
+from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 from uuid import UUID
 
@@ -8,8 +9,8 @@ from pydantic import TypeAdapter
 from sqlmodel import Session, select
 
 from dev.server.app import DEV_PASSWORD_HASH_ROUNDS
+from dev.server.chart_directory import read_chart_directory
 from dev.server.playlist_seed import SeedPlaylist, build_playlist_request
-from dev.server.song_file import read_song_file
 from kvinta.auth.passwords import PasswordHasher
 from kvinta.bands.models import MembershipRow, Role
 from kvinta.bands.schemas import Band, BandCreate
@@ -17,6 +18,9 @@ from kvinta.bands.service import create_band
 from kvinta.database import Database
 from kvinta.playlists.service import PlaylistCollection
 from kvinta.schemas import ApiSchema
+from kvinta.shared_import.schemas import ChartFile
+from kvinta.shared_import.service import import_shared_songs
+from kvinta.songs.schemas import SongCreate
 from kvinta.songs.service import SongCollection
 from kvinta.users.models import Language, UserRow
 from kvinta.users.service import create_user
@@ -50,9 +54,13 @@ def _insert_seed_data(session: Session) -> None:
         Role.LEADER: users[Role.MEMBER],
         Role.MEMBER: users[Role.ADMIN],
     }
-    song_paths = sorted((SEED_DIRECTORY / "songs").glob("*.cho"))
-    _insert_band(session, "Evening Team", users, song_paths)
-    _insert_band(session, "Youth Band", rotated_users, song_paths[::YOUTH_BAND_SONG_STRIDE])
+    with ThreadPoolExecutor() as executor:
+        band_batch, shared_batch = executor.map(
+            read_chart_directory, [SEED_DIRECTORY / "songs", SEED_DIRECTORY / "shared-songs"]
+        )
+    import_shared_songs(session, shared_batch)
+    _insert_band(session, "Evening Team", users, band_batch.files)
+    _insert_band(session, "Youth Band", rotated_users, band_batch.files[::YOUTH_BAND_SONG_STRIDE])
 
 
 def _insert_user(session: Session, account: SeedAccount) -> UserRow:
@@ -67,7 +75,7 @@ def _insert_user(session: Session, account: SeedAccount) -> UserRow:
 
 
 def _insert_band(
-    session: Session, name: str, users: dict[Role, UserRow], song_paths: list[Path]
+    session: Session, name: str, users: dict[Role, UserRow], song_files: list[ChartFile]
 ) -> None:
     band = create_band(session, users[Role.ADMIN].id, BandCreate(name=name))
     for role in (Role.LEADER, Role.MEMBER):
@@ -75,7 +83,8 @@ def _insert_band(
     leader_id = users[Role.LEADER].id
     songs = SongCollection(session, leader_id)
     song_ids = {
-        path.stem: songs.create_item(read_song_file(path, band.id)).id for path in song_paths
+        file.path.stem: songs.create_item(SongCreate(band_id=band.id, **file.song)).id
+        for file in song_files
     }
     _insert_playlists(PlaylistCollection(session, leader_id), band, song_ids)
 

@@ -13,15 +13,20 @@ from kvinta.bands.models import MembershipRow, Role
 from kvinta.main import create_app
 from kvinta.rate_limits.models import AttemptRow
 from kvinta.settings import Settings
+from kvinta.songs.models import IS_SHARED, SongRow
 from tests.clock import FakeClock
 from tests.factories import (
     SECRET_KEY,
     create_band,
+    create_folder,
     create_invite,
+    create_note,
     create_playlist,
     create_song,
     create_user_client,
     generate_id,
+    import_songs,
+    list_shared_songs,
     parse_reset_code,
     post_reset_request,
 )
@@ -155,6 +160,28 @@ def song(admin, band):
 
 
 @pytest.fixture
+def empty_shared_database(session):
+    session.exec(delete(SongRow).where(IS_SHARED))
+    session.commit()
+
+
+@pytest.fixture
+def shared_song(session, admin, empty_shared_database):
+    import_songs(session, {"/charts/hello.cho": {}})
+    return list_shared_songs(admin)["items"][0]
+
+
+@pytest.fixture
+def note(admin, song):
+    return create_note(admin, song)
+
+
+@pytest.fixture
+def folder(admin):
+    return create_folder(admin)
+
+
+@pytest.fixture
 def playlist(admin, band):
     return create_playlist(admin, band)
 
@@ -165,12 +192,16 @@ def invite(admin, band):
 
 
 @pytest.fixture
-def route_variables(band, song, playlist, invite, add_member, request_reset_code):
+def route_variables(band, song, note, folder, playlist, invite, add_member, request_reset_code):
     user = add_member(Role.MEMBER)
     return {
         "$band_id": band["id"],
         "$song_id": song["id"],
         "$song_version_id": song["versionId"],
+        "$note_id": note["id"],
+        "$note_version_id": note["versionId"],
+        "$folder_id": folder["id"],
+        "$folder_version_id": folder["versionId"],
         "$playlist_id": playlist["id"],
         "$playlist_version_id": playlist["versionId"],
         "$invite_code": invite["code"],

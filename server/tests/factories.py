@@ -3,6 +3,9 @@ from datetime import UTC, datetime, timedelta
 from functools import cached_property, partialmethod
 from uuid import uuid4
 
+from kvinta.shared_import.schemas import ImportBatch
+from kvinta.shared_import.service import import_shared_songs
+
 SECRET_KEY = "a-secret-key-that-only-the-tests-use"
 PASSWORD = "correct horse"
 NEW_PASSWORD = "battery staple"
@@ -13,6 +16,7 @@ SONG_CONTENT = {
     "body": "{section: Verse}\n[G]Hello [D]world",
     "sections": [SECTION],
 }
+NOTE_CONTENT = {"lineIndex": 1, "lineText": "Hello world", "text": "Breathe here"}
 PLAYLIST_CONTENT = {"name": "Sunday", "date": "2027-01-10", "sections": []}
 
 
@@ -100,6 +104,58 @@ def delete_song(user, song, **overrides):
 def list_songs(user, band, since_revision=0):
     response = user.get("/songs", params={"bandId": band["id"], "sinceRevision": since_revision})
     return response.raise_for_status().json()
+
+
+def list_shared_songs(user, since_revision=0):
+    response = user.get("/songs", params={"shared": 1, "sinceRevision": since_revision})
+    return response.raise_for_status().json()
+
+
+def import_songs(session, overrides_by_path):
+    files = [
+        {"path": path, "song": SONG_CONTENT | overrides}
+        for path, overrides in overrides_by_path.items()
+    ]
+    report = import_shared_songs(session, ImportBatch(files=files, skipped_files=[]))
+    session.commit()
+    return report
+
+
+def post_note(user, song, **overrides):
+    return user.post("/notes", json=NOTE_CONTENT | {"songId": song["id"]} | overrides)
+
+
+def create_note(user, song, **overrides):
+    return post_note(user, song, **overrides).raise_for_status().json()
+
+
+def put_note(user, note, **overrides):
+    return user.put(f"/notes/{note['id']}", json=note | build_change(note, **overrides))
+
+
+def list_notes(user):
+    return user.get("/notes").raise_for_status().json()["items"]
+
+
+def post_folder(user, **overrides):
+    return user.post("/folders", json={"name": "Advent"} | overrides)
+
+
+def create_folder(user, **overrides):
+    return post_folder(user, **overrides).raise_for_status().json()
+
+
+def put_folder(user, folder, **overrides):
+    return user.put(f"/folders/{folder['id']}", json=folder | build_change(folder, **overrides))
+
+
+def delete_folder(user, folder, **overrides):
+    response = user.delete(f"/folders/{folder['id']}", params=build_change(folder, **overrides))
+    return response.raise_for_status().json()
+
+
+def list_folders(user):
+    return user.get("/folders").raise_for_status().json()["items"]
 
 
 def post_playlist(user, band, **overrides):

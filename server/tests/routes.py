@@ -6,6 +6,7 @@ from urllib.parse import quote, urlencode
 
 from tests.factories import (
     NEW_PASSWORD,
+    NOTE_CONTENT,
     PASSWORD,
     PLAYLIST_CONTENT,
     SONG_CONTENT,
@@ -14,7 +15,7 @@ from tests.factories import (
 )
 
 # Fixture names, in the order of `Route.status_codes`. `client` sends no token, and `outsider`
-# is the only admin of another band.
+# is the only admin of another band. The note and the folder belong to `admin`.
 CALLERS = ("client", "outsider", "member", "leader", "admin")
 
 
@@ -53,6 +54,14 @@ PLAYLIST_ITEM = {"id": generate_id(), "songId": "$song_id", "keyOverride": "A"}
 PLAYLIST_SECTION = {"id": generate_id(), "name": "Opening", "items": [PLAYLIST_ITEM]}
 PLAYLIST = PLAYLIST_CONTENT | {"isTemplate": False, "sections": [PLAYLIST_SECTION]}
 PLAYLIST_CHANGE = WRITE | {"baseVersionId": "$playlist_version_id"}
+SONG_COPY = {"id": "$new_id", "bandId": "$band_id"}
+NOTE_PATH = {"id": "$note_id"}
+NOTE_CREATION = NOTE_CONTENT | WRITE | {"id": "$new_id", "songId": "$song_id"}
+NOTE_CHANGE = WRITE | {"baseVersionId": "$note_version_id"}
+FOLDER_PATH = {"id": "$folder_id"}
+FOLDER = {"name": "Advent", "songIds": ["$song_id"]}
+FOLDER_CREATION = FOLDER | WRITE | {"id": "$new_id", "parentId": "$folder_id"}
+FOLDER_CHANGE = WRITE | {"baseVersionId": "$folder_version_id"}
 LIVE_SESSION = {
     "id": "$new_id",
     "playlistId": "$playlist_id",
@@ -82,11 +91,22 @@ ROUTES = {
     "POST /bands/{id}/invites": Route((401, 403, 403, 403, 201), BAND_PATH, body=ROLE),
     "DELETE /bands/{id}/invites/{code}": Route((401, 403, 403, 403, 204), INVITE_PATH),
     "POST /bands/join": Route((401, 200, 409, 409, 409), body={"code": "$invite_code"}),
-    "GET /songs": Route((401, 403, 200, 200, 200), query=PAGE_QUERY),
+    "GET /songs": Route((401, 403, 200, 200, 200), query=PAGE_QUERY | {"shared": 0}),
     "POST /songs": Route((401, 403, 403, 201, 201), body=SONG | CREATION),
     "GET /songs/{id}": Route((401, 403, 200, 200, 200), SONG_PATH),
     "PUT /songs/{id}": Route((401, 403, 403, 200, 200), SONG_PATH, body=SONG | SONG_CHANGE),
     "DELETE /songs/{id}": Route((401, 403, 403, 200, 200), SONG_PATH, query=SONG_CHANGE),
+    "POST /songs/{id}/copy-to-band": Route((401, 403, 403, 201, 201), SONG_PATH, body=SONG_COPY),
+    "GET /notes": Route((401, 200, 200, 200, 200)),
+    "POST /notes": Route((401, 403, 201, 201, 201), body=NOTE_CREATION),
+    "GET /notes/{id}": Route((401, 404, 404, 404, 200), NOTE_PATH),
+    "PUT /notes/{id}": Route((401, 404, 404, 404, 200), NOTE_PATH, body=NOTE_CONTENT | NOTE_CHANGE),
+    "DELETE /notes/{id}": Route((401, 404, 404, 404, 200), NOTE_PATH, NOTE_CHANGE),
+    "GET /folders": Route((401, 200, 200, 200, 200)),
+    "POST /folders": Route((401, 404, 404, 404, 201), body=FOLDER_CREATION),
+    "GET /folders/{id}": Route((401, 404, 404, 404, 200), FOLDER_PATH),
+    "PUT /folders/{id}": Route((401, 404, 404, 404, 200), FOLDER_PATH, body=FOLDER | FOLDER_CHANGE),
+    "DELETE /folders/{id}": Route((401, 404, 404, 404, 200), FOLDER_PATH, FOLDER_CHANGE),
     "GET /playlists": Route((401, 403, 200, 200, 200), query=PAGE_QUERY),
     "POST /playlists": Route((401, 403, 403, 201, 201), body=PLAYLIST | CREATION),
     "GET /playlists/{id}": Route((401, 403, 200, 200, 200), PLAYLIST_PATH),

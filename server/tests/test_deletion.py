@@ -3,8 +3,11 @@ from sqlalchemy import Text, cast, func, select
 
 from kvinta.bands.models import Role
 from kvinta.metadata import metadata
+from tests.concurrency import run_concurrently
 from tests.factories import (
     create_band,
+    create_folder,
+    create_note,
     create_song,
     create_user_client,
     generate_id,
@@ -12,7 +15,9 @@ from tests.factories import (
     list_songs,
     post_join,
     post_login,
+    post_note,
     post_refresh,
+    put_note,
     update_song,
 )
 
@@ -100,3 +105,39 @@ def test_code_stays_used_after_account_deletion(client, outsider, invite):
     outsider.delete("/users/me").raise_for_status()
 
     assert get_error(post_join(create_user_client(client), invite["code"])) == (410, "invite_used")
+
+
+@pytest.fixture
+def note_text(member, song, session):
+    """A text that both a member's note and its overwritten version hold."""
+    note = create_note(member, song, text=generate_id())
+    put_note(member, note, baseVersionId=generate_id())
+    assert find_tables_containing(session, note["text"]) == {"notes", "write_log"}
+    return note["text"]
+
+
+def test_band_deletion_deletes_the_notes_on_its_songs(admin, band, note_text, session):
+    admin.delete(f"/bands/{band['id']}")
+
+    assert find_tables_containing(session, note_text) == set()
+
+
+def test_account_deletion_deletes_notes_and_folders(member, note_text, session):
+    create_folder(member, name=note_text, parentId=create_folder(member)["id"])
+
+    member.delete("/users/me")
+
+    assert find_tables_containing(session, note_text) == set()
+
+
+@pytest.mark.parametrize("trial_index", range(5))
+def test_note_writes_do_not_deadlock_with_band_deletion(admin, member, band, song, trial_index):
+    note = create_note(member, song)
+
+    responses = run_concurrently(
+        lambda: put_note(member, note),
+        lambda: post_note(admin, song),
+        lambda: admin.delete(f"/bands/{band['id']}"),
+    )
+
+    assert max(response.status_code for response in responses) < 500

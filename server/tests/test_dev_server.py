@@ -8,7 +8,14 @@ from dev.server.app import create_dev_app
 from dev.server.mail import PrintingMailer
 from dev.server.provisioning import create_temporary_database, migrate_database
 from dev.server.seed import SEED_DIRECTORY, seed_database
-from tests.factories import SONG_CONTENT, UserClient, list_playlists, list_songs, post_reset_request
+from tests.factories import (
+    SONG_CONTENT,
+    UserClient,
+    list_playlists,
+    list_shared_songs,
+    list_songs,
+    post_reset_request,
+)
 
 ACCOUNTS = json.loads((SEED_DIRECTORY / "accounts.json").read_bytes())
 
@@ -45,6 +52,12 @@ def test_first_band_has_every_seed_song(dev_client):
     songs = list_songs(user, user.get("/bands").json()["items"][0])["items"]
 
     assert len(songs) == len(list((SEED_DIRECTORY / "songs").iterdir()))
+
+
+def test_shared_database_has_every_shared_seed_song(dev_client):
+    songs = list_shared_songs(log_in(dev_client, ACCOUNTS[0]))["items"]
+
+    assert len(songs) == len(list((SEED_DIRECTORY / "shared-songs").rglob("*.cho")))
 
 
 @pytest.mark.parametrize("band_index", [0, 1])

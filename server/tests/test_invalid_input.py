@@ -11,7 +11,8 @@ from tests.routes import ROUTES, build_request, send_request
 def get_input_names(openapi, route_name):
     method, path = route_name.split()
     operation = openapi["paths"][path][method.lower()]
-    names = {parameter["name"] for parameter in operation.get("parameters", [])}
+    parameters = operation.get("parameters", [])
+    names = {parameter["name"] for parameter in parameters if parameter["in"] != "header"}
     if "requestBody" in operation:
         reference = operation["requestBody"]["content"]["application/json"]["schema"]["$ref"]
         names |= openapi["components"]["schemas"][reference.split("/")[-1]]["properties"].keys()

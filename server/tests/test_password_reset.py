@@ -11,6 +11,8 @@ from tests.factories import (
     UserClient,
     create_user_client,
     get_error,
+    list_folders,
+    list_notes,
     post_login,
     post_refresh,
     post_reset_confirmation,
@@ -147,3 +149,10 @@ def test_migrated_user_keeps_their_bands(client, band, migrated_user, code):
     tokens = post_reset_confirmation(client, migrated_user.email, code).json()
 
     assert UserClient(client, migrated_user.email, tokens).get("/bands").json()["items"] == [band]
+
+
+def test_migrated_user_keeps_their_notes_and_folders(client, note, folder, migrated_user, code):
+    tokens = post_reset_confirmation(client, migrated_user.email, code).json()
+    user = UserClient(client, migrated_user.email, tokens)
+
+    assert (list_notes(user), list_folders(user)) == ([note], [folder])

@@ -55,6 +55,7 @@ def test_table_covers_every_route(app):
         ("POST /bands", "$new_id", "$band_id", 409),
         ("POST /songs", "$band_id", "$band_id", 403),
         ("POST /songs", "$new_id", "$song_id", 409),
+        ("POST /songs/{id}/copy-to-band", "$song_id", "$song_id", 403),
         ("POST /playlists", "$band_id", "$band_id", 403),
         ("POST /playlists", "$new_id", "$playlist_id", 409),
         ("POST /playlists", "$song_id", "$song_id", 422),

@@ -26,6 +26,7 @@ CHANGING_ROUTES = {
     "PATCH /bands/{id}/members/{userId}",
     "DELETE /bands/{id}/members/{userId}",
     "POST /songs",
+    "POST /songs/{id}/copy-to-band",
     "PUT /songs/{id}",
     "DELETE /songs/{id}",
     "POST /playlists",
