@@ -37,11 +37,12 @@ test('imports a directory tree, and updates a changed song on the second run', a
     'Blue_Door.txt': 'C    G\r\nblue door\r\n',
     'more/other.cho': '{title: Blue Door}\n[D]another song',
   });
-  expect(server.runImport(directory).stderr).toContain('Storing songs: 2/2');
+  const firstRun = await server.runImport(directory);
+  expect(firstRun.stderr).toContain('Storing songs: 2/2');
   const [song, otherSong] = await findSharedSongs('Blue Door');
   writeChartFiles({ 'Blue_Door.txt': 'C    F\nblue door' });
 
-  const { stdout } = server.runImport(directory);
+  const { stdout } = await server.runImport(directory);
 
   expect(stdout).toBe('0 added, 1 updated, 1 unchanged, 0 skipped\n');
   expect(await findSharedSongs('Blue Door')).toEqual([
@@ -50,7 +51,7 @@ test('imports a directory tree, and updates a changed song on the second run', a
   ]);
 });
 
-test('names each skipped file and the reason', () => {
+test('names each skipped file and the reason', async () => {
   const directory = writeChartFiles({
     '.git/notes.txt': 'text',
     'empty.cho': '{title: Empty}',
@@ -61,7 +62,7 @@ test('names each skipped file and the reason', () => {
     'valid.cho': '[G]la',
   });
 
-  const { stdout } = server.runImport(directory);
+  const { stdout } = await server.runImport(directory);
 
   expect(stdout.trim().split('\n')).toEqual([
     expect.stringContaining('.git: hidden'),
@@ -77,7 +78,12 @@ test('names each skipped file and the reason', () => {
 test('applies the encoding, language and notation options', async () => {
   const directory = writeChartFiles({ 'Milosť.txt': WINDOWS_1250_CHART });
 
-  server.runImport(directory, '--encoding=windows-1250', '--language=sk', '--notation=german');
+  await server.runImport(
+    directory,
+    '--encoding=windows-1250',
+    '--language=sk',
+    '--notation=german',
+  );
 
   expect(await findSharedSongs('Milosť')).toMatchObject([
     { key: 'Bb', body: '{section: Sloha 1}\n[B]Milosť' },
