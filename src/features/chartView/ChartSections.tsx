@@ -8,15 +8,14 @@ import { createChartStyles } from './chartStyles';
 import type { SetRowHeight } from './scrollController';
 import { isPlayableSection } from './sectionFocus';
 import { useDebouncedValue } from './useDebouncedValue';
-import { getVisibleLineRange } from './visibleLines';
+import { type ChartViewport, getVisibleLineRange } from './visibleLines';
 
 interface ChartSectionsProps {
   chart: Chart;
   options: DisplayOptions;
   notes: ChartNotes;
   textSize: number;
-  topLineIndex: number;
-  viewportHeightEm: number;
+  viewport: ChartViewport;
   setRowHeight: SetRowHeight;
   activeSectionId: string | null;
   onSectionPress?: (sectionId: string) => void;
@@ -31,8 +30,7 @@ export function ChartSections({
   options,
   notes,
   textSize,
-  topLineIndex,
-  viewportHeightEm,
+  viewport,
   setRowHeight,
   activeSectionId,
   onSectionPress,
@@ -48,7 +46,7 @@ export function ChartSections({
     [chart, options, styles],
   );
   const delayed = useDebouncedValue(current, OFFSCREEN_DELAY_MS);
-  const range = getVisibleLineRange(current, topLineIndex, viewportHeightEm);
+  const range = getVisibleLineRange(current, viewport);
 
   return current.sections.map((section, index) => {
     const isVisible =

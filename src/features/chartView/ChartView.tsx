@@ -30,7 +30,7 @@ export function ChartView({ song, options, header, focus }: ChartViewProps): Rea
   const { wakeLock } = usePlatform();
   const textSize = useUser(user => user.textSize);
   const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
-  const [viewportHeight, setViewportHeight] = useState(windowHeight);
+  const [heightPt, setHeightPt] = useState(windowHeight);
   const chart = useMemo(() => parseChart(song.body, song.notation), [song.body, song.notation]);
   const notes = useChartNotes(chart, { song, options });
   const layoutKey = JSON.stringify([options, textSize, windowWidth]);
@@ -56,7 +56,7 @@ export function ChartView({ song, options, header, focus }: ChartViewProps): Rea
         if (controller.trackScroll(nativeEvent)) onManualScroll?.();
       }}
       onScrollBeginDrag={controller.startDrag}
-      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => setHeightPt(nativeEvent.layout.height)}
     >
       <MeasuredRow rowId={HEADER_ROW_ID} setRowHeight={setRowHeight}>
         {header}
@@ -68,8 +68,7 @@ export function ChartView({ song, options, header, focus }: ChartViewProps): Rea
         textSize={textSize}
         setRowHeight={setRowHeight}
         options={options}
-        topLineIndex={topRowId}
-        viewportHeightEm={viewportHeight / (textSize * fontScale)}
+        viewport={{ topLineIndex: topRowId, heightPt, fontSizePt: textSize * fontScale }}
         activeSectionId={sectionId}
         onSectionPress={onSectionPress}
       />

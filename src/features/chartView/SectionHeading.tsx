@@ -9,6 +9,8 @@ interface SectionHeadingProps {
   isActive: boolean;
 }
 
+export const MIN_HEADING_HEIGHT_PT = 40;
+
 export function SectionHeading({ name, isActive }: SectionHeadingProps): ReactElement {
   const styles = useStyles();
   return (
@@ -28,6 +30,7 @@ export function SectionHeading({ name, isActive }: SectionHeadingProps): ReactEl
 
 const useStyles = createThemedStyles(colors => ({
   heading: {
+    minHeight: MIN_HEADING_HEIGHT_PT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -3,7 +3,11 @@ import { getLineHeightEm } from '../chartStyles';
 import { getVisibleLineRange } from '../visibleLines';
 
 const LINE_COUNT = 30;
-const VIEWPORT_HEIGHT_EM = getLineHeightEm(false) * 9.5;
+const FONT_SIZE_PT = 20;
+const VIEWPORT = {
+  fontSizePt: FONT_SIZE_PT,
+  heightPt: getLineHeightEm(false) * FONT_SIZE_PT * 9.5,
+};
 
 const lines = Array.from({ length: LINE_COUNT }, (_line, lineIndex) => ({
   type: 'lyrics' as const,
@@ -15,13 +19,13 @@ const chart: DisplayChart = {
 };
 
 it('covers a full viewport below the top line', () => {
-  const range = getVisibleLineRange(chart, 5, VIEWPORT_HEIGHT_EM);
+  const range = getVisibleLineRange(chart, { ...VIEWPORT, topLineIndex: 5 });
 
   expect(range).toEqual({ firstLineIndex: 5, lastLineIndex: 15 });
 });
 
 it('includes earlier lines when the top line is near the end', () => {
-  const range = getVisibleLineRange(chart, 27, VIEWPORT_HEIGHT_EM);
+  const range = getVisibleLineRange(chart, { ...VIEWPORT, topLineIndex: 27 });
 
   expect(range).toEqual({ firstLineIndex: 19, lastLineIndex: Infinity });
 });

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { Playlist } from '../../../api';
 import { AppText, IconButton } from '../../../components';
@@ -23,6 +23,9 @@ interface LiveHeaderProps {
   showsSongTitle: boolean;
   onMinimize: () => void;
 }
+
+// In a narrower window, a notes button beside the extend button would truncate the warning.
+const MIN_ALL_BUTTONS_WINDOW_WIDTH = 390;
 
 /** The header itself becomes the warning banner, so the warning neither moves nor covers the chart. */
 export function LiveHeader({
@@ -46,6 +49,8 @@ export function LiveHeader({
     total: pager.entries.length,
   });
   const canExtend = hasWarning && isLeading && plannedEnd !== null;
+  const showsNotesButton =
+    useWindowDimensions().width >= MIN_ALL_BUTTONS_WINDOW_WIDTH || !canExtend;
   const message = warning ?? (showsSongTitle ? entry?.song?.title : undefined);
 
   return (
@@ -79,7 +84,7 @@ export function LiveHeader({
           onPress={() => updateSession({ plannedEnd: extendPlannedEnd(plannedEnd, Date.now()) })}
         />
       )}
-      {!canExtend && entry?.song && (
+      {showsNotesButton && entry?.song && (
         <ItemNotesButton item={entry.item} song={entry.song} color={color} />
       )}
       <SongListButton
