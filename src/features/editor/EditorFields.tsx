@@ -2,12 +2,13 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Banner, ErrorText, FormTextField } from '../../components';
+import { Banner, FormTextField } from '../../components';
 import { layoutStyles, sizes, spacing } from '../../theme';
+import { BodyError } from './BodyError';
 import { CollapsedFields } from './CollapsedFields';
 import { useDraftsService } from './contexts';
 import { DetailsRow } from './DetailsRow';
@@ -26,6 +27,8 @@ interface EditorFieldsProps {
   onOpenDetails: () => void;
 }
 
+const MIN_FIELDS_WINDOW_HEIGHT_PT = 480;
+
 export function EditorFields({
   form,
   conversion,
@@ -37,11 +40,14 @@ export function EditorFields({
   const [tab, setTab] = useState(drafts.getLastTab);
   const insets = useSafeAreaInsets();
   const { control } = form;
-  const { errors } = useFormState({ control, name: ['title', 'body'] });
+  const { errors, isSubmitted } = useFormState({ control, name: 'title' });
   const [isBodyFocused, setIsBodyFocused] = useState(false);
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   // Above the keyboard, a small phone has room for either the other fields or the body.
   const isBodyExpanded = isBodyFocused && isKeyboardVisible && !errors.title;
+  // In landscape, the fields would leave the visual editor one line. A failed save shows them.
+  const isWindowShort = useWindowDimensions().height < MIN_FIELDS_WINDOW_HEIGHT_PT;
+  const areFieldsHidden = tab === 'visual' && isWindowShort && !isSubmitted;
 
   function selectTab(selectedTab: EditorTab): void {
     setTab(selectedTab);
@@ -56,7 +62,7 @@ export function EditorFields({
       style={layoutStyles.fill}
     >
       <View style={isBodyExpanded && styles.hidden}>
-        <View style={styles.fields}>
+        <View style={[styles.fields, areFieldsHidden && styles.hidden]}>
           <FormTextField
             control={control}
             name="title"
@@ -76,14 +82,10 @@ export function EditorFields({
           action={{ label: t('common.undo'), onPress: conversion.undoConversion }}
         />
       )}
-      {tab === 'text' && (!isBodyExpanded || conversion.canUndo) && (
+      {(!isBodyExpanded || conversion.canUndo) && (
         <NotationBanner form={form} onChange={conversion.setNotation} />
       )}
-      {errors.body && (
-        <View style={styles.fields}>
-          <ErrorText message={errors.body.message} />
-        </View>
-      )}
+      <BodyError form={form} />
       {tab === 'text' ? (
         <TextTab form={form} conversion={conversion} onFocusChange={setIsBodyFocused} />
       ) : (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,8 +20,14 @@ interface CellColumnViewProps {
   hasConnector: boolean;
 }
 
+/** Compares by value: an edit rebuilds every cell of its line, but leaves many unchanged. */
+function arePropsEqual(previous: CellColumnViewProps, next: CellColumnViewProps): boolean {
+  const serializeProps = ({ line, ...props }: CellColumnViewProps): string => JSON.stringify(props);
+  return previous.line === next.line && serializeProps(previous) === serializeProps(next);
+}
+
 /** A chord and its syllables share one column, which aligns their left edges without measuring. */
-export function CellColumnView({
+export const CellColumnView = memo(function CellColumnView({
   column,
   line,
   activeCell,
@@ -72,7 +78,7 @@ export function CellColumnView({
       </View>
     </View>
   );
-}
+}, arePropsEqual);
 
 const CONNECTOR_GAP_PT = 3;
 

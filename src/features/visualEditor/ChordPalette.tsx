@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useMemo, useState } from 'react';
+import { type ReactElement, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -22,10 +22,11 @@ export function ChordPalette({ body, songKey }: { body: string; songKey: string 
     if (selectedLineIndex !== undefined) setLineIndex(selectedLineIndex);
   }, [selectedLineIndex]);
 
+  const deferredBody = useDeferredValue(body);
   const chords = useMemo(() => {
-    const key = getKeyAfterLines(body.split('\n', lineIndex), { key: songKey, notation });
-    return getPaletteChords(body, key, notation);
-  }, [body, lineIndex, notation, songKey]);
+    const key = getKeyAfterLines(deferredBody.split('\n', lineIndex), { key: songKey, notation });
+    return getPaletteChords(deferredBody, key, notation);
+  }, [deferredBody, lineIndex, notation, songKey]);
 
   return (
     <>

@@ -12,15 +12,15 @@ import { opacities } from '../../theme';
 import type { DragItem } from './drag/dragController';
 import { useEditor } from './editorController';
 
+// Below the distance at which a native scroll view takes the touch and cancels the gesture.
 const DRAG_THRESHOLD_PT = 6;
 const DRAG_RANGE: [number, number] = [-DRAG_THRESHOLD_PT, DRAG_THRESHOLD_PT];
-const SCROLL_RANGE: [number, number] = [-16, 16];
 const LONG_PRESS_MS = 220;
 // The release that ends a drag can also be reported as a press.
 const PRESS_SUPPRESSION_MS = 150;
 
 const ACTIVATIONS = {
-  horizontal: { activeOffsetX: DRAG_RANGE, failOffsetY: SCROLL_RANGE },
+  horizontal: { activeOffsetX: DRAG_RANGE },
   vertical: { activeOffsetY: DRAG_RANGE },
 } satisfies Record<string, PanGestureConfig>;
 

@@ -56,7 +56,7 @@ export const LineCells = memo(function LineCells({
               key={columnIndex}
               column={column}
               line={line}
-              activeCell={activeCell}
+              activeCell={column.find(cell => cell === activeCell)}
               hasConnector={/^\p{L}/u.test(columns[columnIndex + 1]?.[0]?.text ?? '')}
             />
           ))}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { SectionRange } from '../../chart';
-import { Button } from '../../components';
+import { AppText, Button } from '../../components';
 import { layoutStyles, spacing } from '../../theme';
 import { DragOverlay } from './DragOverlay';
 import { useEditor } from './editorController';
@@ -58,6 +58,9 @@ export function SectionList({ body, sections, onAddSection }: SectionListProps):
               label={t('editor.addSection')}
               onPress={onAddSection}
             />
+            <AppText variant="caption" color="textSecondary" align="center">
+              {t('visualEditor.usageHint')}
+            </AppText>
           </View>
         </View>
       </ScrollView>
@@ -69,5 +72,5 @@ export function SectionList({ body, sections, onAddSection }: SectionListProps):
 const styles = StyleSheet.create({
   // A dragged chord is drawn over the palette.
   viewport: { flex: 1, zIndex: 1 },
-  footer: { paddingVertical: spacing.xl },
+  footer: { gap: spacing.lg, paddingVertical: spacing.xl },
 });

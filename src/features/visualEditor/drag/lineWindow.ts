@@ -10,7 +10,7 @@ export interface LineWindow {
   updateWindow(top: number, bottom: number, keepsLines: boolean): Promise<void>;
 }
 
-const WINDOW_MARGIN_PT = 500;
+const WINDOW_MARGIN_PT = 400;
 
 export function createLineWindow({ lines, contentRef }: LayoutRegistry): LineWindow {
   const store = createStore(() => ({ isMountedByLine: new Map<RegisteredLine, boolean>() }));
