@@ -38,7 +38,7 @@ const featureZones = featureNames.map(featureName => ({
 
 const toolingZone = {
   target: ['src', 'index.js'],
-  from: ['bench', 'dev', 'e2e'],
+  from: ['bench', 'dev', 'e2e', 'scripts'],
   message: 'Only tests import development tooling.',
 };
 

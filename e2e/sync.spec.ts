@@ -1,6 +1,12 @@
-import type { Entity, EntityType, PendingEdit, SyncQueueState } from '../src/sync';
+import type { EntityType, PendingEdit, SyncQueueState } from '../src/sync';
 import { type Account, type Band, expect, requestJson, test } from './support';
-import { getEntityName, listEntities, type SavedEdit, sortEntities } from './support/syncEdits';
+import {
+  type BandEntity,
+  getEntityName,
+  listEntities,
+  type SavedEdit,
+  sortEntities,
+} from './support/syncEdits';
 import { runSimulation } from './support/syncSimulation';
 
 const SEEDS = [1, 2, 3];
@@ -8,7 +14,7 @@ const ACTION_COUNT = 120;
 
 async function fetchEntities(account: Account, band: Band, entityType: EntityType) {
   const path = `/${entityType}?bandId=${band.id}`;
-  return sortEntities((await requestJson<{ items: Entity[] }>(account, 'GET', path)).items);
+  return sortEntities((await requestJson<{ items: BandEntity[] }>(account, 'GET', path)).items);
 }
 
 /** Returns the edits that the app lists as rejected, or as the losing side of a conflict. */
@@ -20,7 +26,11 @@ function listUnappliedEdits({ edits, conflicts }: SyncQueueState): PendingEdit[]
 }
 
 /** Returns the edits that are not in effect, were not replaced knowingly, and have no notice. */
-function findDroppedEdits(savedEdits: SavedEdit[], entities: Entity[], queues: SyncQueueState[]) {
+function findDroppedEdits(
+  savedEdits: SavedEdit[],
+  entities: BandEntity[],
+  queues: SyncQueueState[],
+) {
   const unappliedEdits = queues.flatMap(listUnappliedEdits);
   const retainedVersions = [
     ...entities,

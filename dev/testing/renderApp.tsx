@@ -31,12 +31,12 @@ export const OFFLINE_ROUTES: MockHttp['routes'] = {
   'GET /bands': 'networkError',
 };
 
-function createPageHandler(items: { bandId: string | null }[]): MockHandler {
+function createPageHandler(items: { bandId: string | null; revision: number }[]): MockHandler {
   return ({ params }) => ({
     body: {
       items: items.filter(item => item.bandId === (params.bandId ?? null)),
       deletedIds: [],
-      revision: 1,
+      revision: Math.max(1, ...items.map(item => item.revision)),
       hasMore: false,
     },
   });

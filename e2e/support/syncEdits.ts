@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import type { Random } from '../../bench/support/random';
 import type { Playlist, Song } from '../../src/api';
-import type { Collection, Entity, SyncedContent } from '../../src/sync';
+import type { Collection, SyncedContent } from '../../src/sync';
+
+export type BandEntity = Song | Playlist;
 
 /** An edit that the app confirmed to its user as saved. */
 export interface SavedEdit {
@@ -24,16 +26,16 @@ type Fields<Item> = Omit<Item, 'id' | 'versionId' | 'updatedAt'>;
 /** Devices often edit the same entity if there are this few of each type. */
 const TARGET_ENTITY_COUNT = 3;
 
-export function getEntityName(entity: Entity): string {
+export function getEntityName(entity: BandEntity): string {
   return 'title' in entity ? entity.title : entity.name;
 }
 
 /** Sorts by name, because ids are not derived from the seed. */
-export function sortEntities<Item extends Entity>(items: Iterable<Item>): Item[] {
+export function sortEntities<Item extends BandEntity>(items: Iterable<Item>): Item[] {
   return [...items].sort((left, right) => getEntityName(left).localeCompare(getEntityName(right)));
 }
 
-export function listEntities<Item extends Entity>(collection: Collection<Item>): Item[] {
+export function listEntities<Item extends BandEntity>(collection: Collection<Item>): Item[] {
   return sortEntities(collection.store.getState().items.values());
 }
 
@@ -67,7 +69,7 @@ function buildPlaylistFields({ bandId, name }: EditOptions, songs: Song[]): Fiel
   };
 }
 
-async function saveEdit<Item extends Entity>(
+async function saveEdit<Item extends BandEntity>(
   collection: Collection<Item>,
   fields: Fields<Item>,
   { name, random }: EditOptions,

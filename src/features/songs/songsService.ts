@@ -1,5 +1,5 @@
 import type { Song } from '../../api';
-import { parseChart } from '../../chart';
+import { deriveStoredSections } from '../../chart';
 import type { BandReplica, Collection } from '../../sync';
 
 /** The fields of a song that a user edits. */
@@ -23,24 +23,20 @@ interface SongsServiceOptions {
   userId: string;
 }
 
-function deriveSections({ body, notation }: SongContent): Song['sections'] {
-  const { sections } = parseChart(body, notation);
-  return sections.map(({ id, name, lineStart, lineEnd }) => ({ id, name, lineStart, lineEnd }));
-}
-
 export function createSongsService({
   collection,
   replica,
   userId,
 }: SongsServiceOptions): SongsService {
   function createSong(bandId: string, content: SongContent): Promise<Song> {
-    const sections = deriveSections(content);
+    const sections = deriveStoredSections(content.body, content.notation);
     return collection.create({ ...content, bandId, sections, updatedBy: userId, revision: 0 });
   }
 
   function updateSong(baseSong: Song, changes: Partial<SongContent>): Promise<Song> {
     const song = { ...baseSong, ...changes };
-    return collection.update({ ...song, sections: deriveSections(song), updatedBy: userId });
+    const sections = deriveStoredSections(song.body, song.notation);
+    return collection.update({ ...song, sections, updatedBy: userId });
   }
 
   return {
