@@ -1,4 +1,14 @@
-import { createSong, expect, getSong, test } from './support';
+import {
+  createBand,
+  createMember,
+  listSongs,
+  requestJson,
+  createSong,
+  expect,
+  getSong,
+  test,
+} from './support';
+import { LONG_PRESS_MS, openSong } from './support/songView';
 import {
   createTouchscreen,
   dragChord,
@@ -101,4 +111,56 @@ test('drags a chord by touch to the end of a long song', async ({ account, band,
   await expect
     .poll(() => getSong(account, song.id))
     .toMatchObject({ body: `{section: Verse}\nStart${middleLines}\nA [D]men` });
+});
+
+test('acceptance 6: a line note is visible to its author only', async ({
+  account,
+  band,
+  openApp,
+}) => {
+  const song = await createSong(account, band);
+  const authorPage = await openApp({ account: await createMember(account, band, 'member') });
+  await openSong(authorPage, song.title);
+  const creation = authorPage.waitForResponse(response => response.request().method() === 'POST');
+
+  await authorPage.getByTestId('chartLine').click({ delay: LONG_PRESS_MS });
+  await authorPage.getByLabel('Your note').fill('Drums out');
+  await authorPage.getByRole('button', { name: 'Save' }).click();
+
+  await expect(authorPage.getByTestId('chart')).toContainText('Drums out');
+  expect((await creation).status()).toBe(201);
+  const adminPage = await openApp({ account });
+  await openSong(adminPage, song.title);
+  expect(await requestJson(account, 'GET', '/notes')).toMatchObject({ items: [] });
+  await expect(adminPage.getByText('Drums out')).toBeHidden();
+});
+
+test('refuses a fourth folder level', async ({ account, openApp }) => {
+  await createBand(account);
+  const page = await openApp({ account });
+  await page.getByRole('tab', { name: 'Library' }).click();
+  for (const name of ['Hymns', 'Advent', 'Sunday']) {
+    await page.getByRole('button', { name: 'New folder' }).first().click();
+    await page.getByLabel('Folder name').fill(name);
+    await page.getByRole('button', { name: 'Create' }).click();
+    await page.getByRole('button', { name }).click();
+  }
+
+  await page.getByRole('button', { name: 'New folder' }).click();
+
+  await expect(page.getByText('Folders can be nested at most 3 deep.')).toBeVisible();
+  await expect(page.getByLabel('Folder name')).toBeHidden();
+});
+
+test('copies a shared song to the band and opens the copy', async ({ account, band, openApp }) => {
+  const page = await openApp({ account });
+  await page.getByRole('radio', { name: 'Shared database' }).click();
+  await openSong(page, 'Harbour Bells');
+
+  await page.getByRole('button', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Copy to band' }).click();
+
+  await expect.poll(() => listSongs(account, band)).toMatchObject([{ title: 'Harbour Bells' }]);
+  await page.getByRole('button', { name: 'More' }).click();
+  await expect(page.getByRole('button', { name: 'Edit', exact: true })).toBeVisible();
 });

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+export const LONG_PRESS_MS = 700;
+
 export function getChoice(page: Page, name: string): Locator {
   return page.getByRole('radio', { name, exact: true });
 }
