@@ -21,15 +21,14 @@ export function NotesRow({ notes, lineIndex, setRowHeight }: NotesRowProps): Rea
 
   return (
     <MeasuredRow rowId={getNotesRowId(lineIndex ?? HEADER_ROW_ID)} setRowHeight={setRowHeight}>
-      <View style={lineIndex === null && styles.songNotes}>
-        {rowNotes.map(note => (
-          <InlineNote key={note.id} note={note} lineIndex={lineIndex} onPress={notes.openNote} />
-        ))}
-      </View>
+      {lineIndex === null && <View style={styles.headerGap} />}
+      {rowNotes.map(note => (
+        <InlineNote key={note.id} note={note} lineIndex={lineIndex} onPress={notes.openNote} />
+      ))}
     </MeasuredRow>
   );
 }
 
 const styles = StyleSheet.create({
-  songNotes: { paddingTop: spacing.sm },
+  headerGap: { height: spacing.sm },
 });
