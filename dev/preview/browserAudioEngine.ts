@@ -1,0 +1,5 @@
+import { type AudioEngine, createAudioEngine } from '../../src/platform/audio';
+
+export function createBrowserAudioEngine(): AudioEngine {
+  return createAudioEngine(() => new AudioContext());
+}

@@ -1,0 +1,96 @@
+import type { ClickPlayer, Timbre } from '../../platform/audio';
+import { getAccent, getBeatsPerBar } from './timeSignature';
+
+export interface MetronomeSettings {
+  bpm: number;
+  timeSignature: string;
+  timbre: Timbre;
+  hasAccent: boolean;
+}
+
+export interface Beat {
+  /** Seconds on the audio clock. */
+  time: number;
+  /** Counts from the start of playback. */
+  index: number;
+  indexInBar: number;
+}
+
+export interface BeatScheduler {
+  /** Schedules the beats that have entered the lookahead window since the last call. */
+  scheduleBeats(): void;
+  /** Takes effect on the next beat, which begins a bar if `restartsBar` is true. */
+  applySettings(settings: MetronomeSettings, restartsBar: boolean): void;
+  /** Returns the beat that sounded last, or null before the first. */
+  getCurrentBeat(): Beat | null;
+}
+
+/** The JS thread can be blocked for this long without a missed beat. */
+const LOOKAHEAD_SECONDS = 2;
+/** The audio thread may reach a nearer click before a request to start or cancel it arrives. */
+const MIN_LEAD_SECONDS = 0.05;
+export const START_DELAY_SECONDS = 0.1;
+
+export function createBeatScheduler(
+  player: ClickPlayer,
+  initialSettings: MetronomeSettings,
+): BeatScheduler {
+  let settings = initialSettings;
+  let origin = { time: player.getCurrentTime() + START_DELAY_SECONDS, index: 0, indexInBar: 0 };
+  let nextOffset = 0;
+  /** The current beat, then the pending ones. */
+  let beats: Beat[] = [];
+
+  // Each time is computed from the origin, so rounding errors do not accumulate.
+  const getNextBeat = (): Beat => ({
+    time: origin.time + (nextOffset * 60) / settings.bpm,
+    index: origin.index + nextOffset,
+    indexInBar: (origin.indexInBar + nextOffset) % getBeatsPerBar(settings.timeSignature),
+  });
+  const listBeatsUntil = (time: number): Beat[] => beats.filter(beat => beat.time <= time);
+
+  function scheduleBeat(beat: Beat): void {
+    const { timbre, hasAccent, timeSignature } = settings;
+    const accent = hasAccent ? getAccent(timeSignature, beat.indexInBar) : 'none';
+    player.scheduleClick(beat.time, { timbre, accent });
+    beats.push(beat);
+  }
+
+  function fillLookahead(currentTime: number): void {
+    beats = beats.slice(Math.max(0, listBeatsUntil(currentTime).length - 1));
+    let beat = getNextBeat();
+    while (beat.time < currentTime + LOOKAHEAD_SECONDS) {
+      // Late beats would all sound at once. Skipping them preserves the position in the bar.
+      if (beat.time >= currentTime + MIN_LEAD_SECONDS) scheduleBeat(beat);
+      nextOffset += 1;
+      beat = getNextBeat();
+    }
+  }
+
+  function applySettings(newSettings: MetronomeSettings, restartsBar: boolean): void {
+    const currentTime = player.getCurrentTime();
+    const cutoffTime = currentTime + MIN_LEAD_SECONDS;
+    player.cancelClicksAfter(cutoffTime);
+    beats = listBeatsUntil(cutoffTime);
+    settings = newSettings;
+    origin = getFollowingBeat(beats.at(-1), settings.bpm, cutoffTime);
+    if (restartsBar) origin.indexInBar = 0;
+    nextOffset = 0;
+    fillLookahead(currentTime);
+  }
+
+  return {
+    scheduleBeats: () => fillLookahead(player.getCurrentTime()),
+    applySettings,
+    getCurrentBeat: () => listBeatsUntil(player.getCurrentTime()).at(-1) ?? null,
+  };
+}
+
+function getFollowingBeat(beat: Beat | undefined, bpm: number, earliestTime: number): Beat {
+  if (!beat) return { time: earliestTime, index: 0, indexInBar: 0 };
+  return {
+    time: Math.max(beat.time + 60 / bpm, earliestTime),
+    index: beat.index + 1,
+    indexInBar: beat.indexInBar + 1,
+  };
+}

@@ -1,0 +1,3 @@
+export * from './audioEngine';
+export { createClickPlayer } from './clickPlayer';
+export * from './createAudioEngine';
