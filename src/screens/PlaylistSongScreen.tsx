@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { ScreenHeader } from '../components';
+import { MixerButton } from '../features/mixer';
 import { NoteSheetsProvider } from '../features/notes';
 import {
   ItemNotesButton,
@@ -24,6 +25,7 @@ export function PlaylistSongScreen({
     const entry = entries[index];
     return (
       <ScreenHeader label={playlist.name} onBack={navigation.goBack}>
+        <MixerButton />
         {entry?.song && <ItemNotesButton item={entry.item} song={entry.song} />}
       </ScreenHeader>
     );

@@ -8,6 +8,7 @@ import { usePlatform } from '../../platform';
 import { layoutStyles, sizes, spacing } from '../../theme';
 import { useUser } from '../auth';
 import { useChartNotes } from '../notes';
+import { ChartPedalActions } from './ChartPedalActions';
 import { ChartSections } from './ChartSections';
 import { MeasuredRow } from './MeasuredRow';
 import { NotesRow } from './NotesRow';
@@ -21,12 +22,20 @@ interface ChartViewProps {
   /** Scrolls with the chart. */
   header: ReactNode;
   focus?: SectionFocus;
+  /** False for a pager's off-screen pages, which ignore the pedal. */
+  isVisible?: boolean;
 }
 
 const SCROLL_EVENT_INTERVAL_MS = 16;
 
 /** The scrolling chart, inside a NoteSheetsProvider. Keeps the screen awake while it is mounted. */
-export function ChartView({ song, options, header, focus }: ChartViewProps): ReactElement {
+export function ChartView({
+  song,
+  options,
+  header,
+  focus,
+  isVisible = true,
+}: ChartViewProps): ReactElement {
   const { wakeLock } = usePlatform();
   const textSize = useUser(user => user.textSize);
   const { width: windowWidth, height: windowHeight, fontScale } = useWindowDimensions();
@@ -44,6 +53,10 @@ export function ChartView({ song, options, header, focus }: ChartViewProps): Rea
     if (scrollKey !== null) controller.scrollToRow(focusRowId);
   }, [controller, focusRowId, scrollKey]);
 
+  function scrollByPage(direction: 1 | -1): void {
+    if (controller.scrollByPage(direction, heightPt)) onManualScroll?.();
+  }
+
   return (
     <Animated.ScrollView
       ref={scrollViewRef}
@@ -57,7 +70,9 @@ export function ChartView({ song, options, header, focus }: ChartViewProps): Rea
       }}
       onScrollBeginDrag={controller.startDrag}
       onLayout={({ nativeEvent }) => setHeightPt(nativeEvent.layout.height)}
+      onContentSizeChange={(_width, height) => controller.setContentHeight(height)}
     >
+      {isVisible && <ChartPedalActions onScroll={scrollByPage} />}
       <MeasuredRow rowId={HEADER_ROW_ID} setRowHeight={setRowHeight}>
         {header}
       </MeasuredRow>

@@ -5,6 +5,7 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Save from 'lucide-react-native/icons/save';
 import Share from 'lucide-react-native/icons/share';
+import SlidersVertical from 'lucide-react-native/icons/sliders-vertical';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -55,6 +56,7 @@ export function SongMenu({ song, options, onEdit }: SongMenuProps): ReactElement
     },
     { label: t('library.addToFolder'), icon: FolderPlus, onPress: () => setOpenOverlay('folders') },
     { label: t('songs.shareAsText'), icon: Share, onPress: () => shareText(exportChart(song)) },
+    { label: t('mixer.title'), icon: SlidersVertical, onPress: () => navigation.navigate('Mixer') },
   ].filter(action => action !== false);
 
   return (

@@ -1,4 +1,5 @@
 import type { NativeScrollEvent } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 
 import { findScrollAnchor, getAnchorOffset, type ScrollAnchor } from './scrollAnchor';
 import type { AnimatedScroll } from './useAnimatedScroll';
@@ -10,6 +11,9 @@ export interface ScrollController {
   setRowHeight: SetRowHeight;
   /** Rows that are not measured yet move the view as their heights arrive. */
   scrollToRow: (rowId: number) => void;
+  setContentHeight: (height: number) => void;
+  /** Returns false if the content is already at its end in that direction. */
+  scrollByPage: (direction: 1 | -1, viewportHeight: number) => boolean;
   expectReflow: () => void;
   /** Returns whether the user caused the event. */
   trackScroll: (event: NativeScrollEvent) => boolean;
@@ -20,6 +24,8 @@ export interface ScrollController {
 // Scroll events this soon after a reflow or an animation come from it, not from the user.
 const REFLOW_DURATION_MS = 250;
 const OFFSET_TOLERANCE_PT = 2;
+// The rest stays visible, so that the line being played is not lost.
+const PAGE_VIEWPORT_FRACTION = 0.7;
 
 export function createScrollController(
   { scrollViewRef, animateScroll, stopScroll }: AnimatedScroll,
@@ -28,6 +34,7 @@ export function createScrollController(
   const rowHeights = new Map<number, number>();
   let anchor: ScrollAnchor | null = null;
   let offset = 0;
+  let contentHeight = 0;
   let isAnimating = false;
   let reflowEndMs = 0;
   let frameId: number | null = null;
@@ -67,13 +74,24 @@ export function createScrollController(
     frameId ??= requestAnimationFrame(restoreAnchor);
   }
 
-  function scrollToRow(rowId: number): void {
-    setAnchor({ rowId, hiddenFraction: 0 });
+  function scrollToAnchor(nextAnchor: ScrollAnchor | null): void {
+    setAnchor(nextAnchor);
     isAnimating = true;
     animateScroll(offset, getTargetOffset(), () => {
       isAnimating = false;
       expectReflow();
     });
+  }
+
+  function scrollByPage(direction: 1 | -1, viewportHeight: number): boolean {
+    const maxOffset = Math.max(0, contentHeight - viewportHeight);
+    // A press during an animation continues from the animation's target.
+    const startOffset = Math.min(isAnimating ? getTargetOffset() : offset, maxOffset);
+    const distance = direction * viewportHeight * PAGE_VIEWPORT_FRACTION;
+    const endOffset = clamp(startOffset + distance, 0, maxOffset);
+    if (Math.abs(endOffset - startOffset) <= OFFSET_TOLERANCE_PT) return false;
+    scrollToAnchor(findScrollAnchor(rowHeights, endOffset));
+    return true;
   }
 
   function trackScroll(event: NativeScrollEvent): boolean {
@@ -97,5 +115,16 @@ export function createScrollController(
     anchor = null;
   }
 
-  return { setRowHeight, scrollToRow, expectReflow, trackScroll, startDrag, reset };
+  return {
+    setRowHeight,
+    scrollToRow: rowId => scrollToAnchor({ rowId, hiddenFraction: 0 }),
+    setContentHeight: height => {
+      contentHeight = height;
+    },
+    scrollByPage,
+    expectReflow,
+    trackScroll,
+    startDrag,
+    reset,
+  };
 }

@@ -7,6 +7,7 @@ import { Button, IconButton, Screen, ScreenHeader, ScreenTitle } from '../../com
 import { useLanguage, formatCalendarDate, isSameYear } from '../../i18n';
 import { useCanEdit } from '../bands';
 import { DownloadSwitchRow } from '../downloads';
+import { PedalActions } from '../footController';
 import { usePlaylistEntries } from './contexts';
 import { FooterButtons } from './FooterButtons';
 import { PlaylistEntryList } from './PlaylistEntryList';
@@ -35,6 +36,7 @@ export function PlaylistView({
   const language = useLanguage();
   const canEdit = useCanEdit(playlist.bandId);
   const entries = usePlaylistEntries(playlist);
+  const [firstEntry] = entries;
   const dateFormat = isSameYear(playlist.date, useToday()) ? 'long' : 'longWithYear';
   const details = [
     playlist.isTemplate
@@ -59,6 +61,7 @@ export function PlaylistView({
           </>
         )}
       </ScreenHeader>
+      {firstEntry && <PedalActions nextSong={() => onOpenItem(firstEntry.item.id)} />}
       <PlaylistEntryList
         playlist={playlist}
         entries={entries}

@@ -21,3 +21,24 @@ export function createPosition(
     songSectionId: listSongSections(song)[0]?.id ?? null,
   };
 }
+
+/** Returns the position before or after `current`, across songs, or undefined at either end. */
+export function findAdjacentPosition(
+  playlist: Playlist,
+  entries: PlaylistEntry[],
+  current: Pick<LivePosition, 'itemId' | 'songSectionId'>,
+  direction: 1 | -1,
+): LivePosition | undefined {
+  const entry = entries.find(({ item }) => item.id === current.itemId);
+  if (!entry) return undefined;
+
+  const sections = listSongSections(entry.song);
+  const section =
+    sections[sections.findIndex(({ id }) => id === current.songSectionId) + direction];
+  if (section) return { ...createPosition(playlist, entry), songSectionId: section.id };
+
+  const adjacentEntry = entries[entry.index + direction];
+  if (!adjacentEntry) return undefined;
+  const adjacentSection = listSongSections(adjacentEntry.song).at(direction === 1 ? 0 : -1);
+  return { ...createPosition(playlist, adjacentEntry), songSectionId: adjacentSection?.id ?? null };
+}

@@ -6,7 +6,8 @@ import { useWindowDimensions, View } from 'react-native';
 import type { Playlist } from '../../../api';
 import { AppText, IconButton } from '../../../components';
 import type { LiveSession } from '../../../realtime';
-import { createThemedStyles, layoutStyles } from '../../../theme';
+import { createThemedStyles, layoutStyles, sizes } from '../../../theme';
+import { MixerButton } from '../../mixer';
 import { ItemNotesButton, type PagerState } from '../../playlists';
 import { useIsLeading, useLiveService } from '../contexts';
 import { extendPlannedEnd, EXTENSION_MINUTES } from '../endTime/plannedEnd';
@@ -24,8 +25,8 @@ interface LiveHeaderProps {
   onMinimize: () => void;
 }
 
-// In a narrower window, a notes button beside the extend button would truncate the warning.
-const MIN_ALL_BUTTONS_WINDOW_WIDTH = 390;
+// The window width that the warning and the two permanent buttons need.
+const WARNING_HEADER_WIDTH_PT = 270;
 
 /** The header itself becomes the warning banner, so the warning neither moves nor covers the chart. */
 export function LiveHeader({
@@ -37,6 +38,7 @@ export function LiveHeader({
 }: LiveHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const { updateSession } = useLiveService();
   const isLeading = useIsLeading();
   const warning = useEndWarning(session);
@@ -49,8 +51,10 @@ export function LiveHeader({
     total: pager.entries.length,
   });
   const canExtend = hasWarning && isLeading && plannedEnd !== null;
-  const showsNotesButton =
-    useWindowDimensions().width >= MIN_ALL_BUTTONS_WINDOW_WIDTH || !canExtend;
+  // The notes and mixer buttons are shown only where they do not truncate the warning.
+  const optionalButtonCount = hasWarning
+    ? Math.floor((width - WARNING_HEADER_WIDTH_PT) / sizes.touchTarget) - Number(canExtend)
+    : Infinity;
   const message = warning ?? (showsSongTitle ? entry?.song?.title : undefined);
 
   return (
@@ -84,7 +88,8 @@ export function LiveHeader({
           onPress={() => updateSession({ plannedEnd: extendPlannedEnd(plannedEnd, Date.now()) })}
         />
       )}
-      {showsNotesButton && entry?.song && (
+      {optionalButtonCount >= 2 && <MixerButton color={color} />}
+      {optionalButtonCount >= 1 && entry?.song && (
         <ItemNotesButton item={entry.item} song={entry.song} color={color} />
       )}
       <SongListButton

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Playlist } from '../../../api';
 import { layoutStyles } from '../../../theme';
 import { useUser } from '../../auth';
+import { PedalActions } from '../../footController';
 import { PagerControlBar, type PagerState, PlaylistPager } from '../../playlists';
 import { useIsLeading } from '../contexts';
 import { LeaderControlBar } from '../leader/LeaderControlBar';
@@ -67,6 +68,10 @@ export function LivePager({ joined, playlist, onMinimize }: LivePagerProps): Rea
     return (
       <>
         {entry?.song && <SaveKeyBanner playlist={playlist} item={entry.item} song={entry.song} />}
+        <PedalActions
+          nextSection={() => paging.selectAdjacentSection(1)}
+          previousSection={() => paging.selectAdjacentSection(-1)}
+        />
         <LeaderControlBar
           joined={joined}
           pager={pager}

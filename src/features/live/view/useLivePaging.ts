@@ -5,7 +5,7 @@ import type { SectionFocus } from '../../chartView';
 import { usePlaylistEntries } from '../../playlists';
 import { useIsLeading, useLiveService } from '../contexts';
 import type { JoinedSession } from '../service/liveState';
-import { createPosition, listSongSections } from '../service/positions';
+import { createPosition, findAdjacentPosition, listSongSections } from '../service/positions';
 import { useKnownPosition } from './useKnownPosition';
 
 export interface LivePaging {
@@ -15,6 +15,7 @@ export interface LivePaging {
   isPaused: boolean;
   selectItem: (itemId: string) => void;
   selectSection: (sectionId: string) => void;
+  selectAdjacentSection: (direction: 1 | -1) => void;
   resumeFollowing: () => void;
 }
 
@@ -45,6 +46,11 @@ export function useLivePaging({ session, content }: JoinedSession, playlist: Pla
     [entry, playlist, setPosition],
   );
 
+  function selectAdjacentSection(direction: 1 | -1): void {
+    const position = findAdjacentPosition(playlist, entries, { itemId, songSectionId }, direction);
+    if (position) setPosition(position);
+  }
+
   return {
     itemId: isPaused ? pause.itemId : itemId,
     focus: {
@@ -58,6 +64,7 @@ export function useLivePaging({ session, content }: JoinedSession, playlist: Pla
     isPaused,
     selectItem,
     selectSection,
+    selectAdjacentSection,
     resumeFollowing: () => setPause(null),
   };
 }

@@ -8,6 +8,7 @@ export type ChartHeaderVariant = 'full' | 'keys' | 'none';
 interface ItemChartProps extends ItemSongProps {
   headerVariant: ChartHeaderVariant;
   focus?: SectionFocus;
+  isVisible: boolean;
 }
 
 export const ItemChart = memo(function ItemChart({
@@ -15,6 +16,7 @@ export const ItemChart = memo(function ItemChart({
   song,
   headerVariant,
   focus,
+  isVisible,
 }: ItemChartProps): ReactElement {
   const { options, bandKey } = useItemDisplay({ item, song });
   const headers = {
@@ -22,5 +24,13 @@ export const ItemChart = memo(function ItemChart({
     keys: <KeyNotices options={options} bandKey={bandKey} />,
     none: null,
   };
-  return <ChartView song={song} options={options} header={headers[headerVariant]} focus={focus} />;
+  return (
+    <ChartView
+      song={song}
+      options={options}
+      header={headers[headerVariant]}
+      focus={focus}
+      isVisible={isVisible}
+    />
+  );
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState, Screen } from '../../../components';
 import type { SectionFocus } from '../../chartView';
+import { PedalActions } from '../../footController';
 import { type ChartHeaderVariant, ItemChart } from './ItemChart';
 import { ItemToolbar } from './ItemToolbar';
 import { SwipePager } from './SwipePager';
@@ -52,6 +53,7 @@ export function PlaylistPager({
         song={song}
         headerVariant={chartHeaderVariant}
         focus={item.id === focus?.itemId ? focus : undefined}
+        isVisible={item === entry.item}
       />
     ) : (
       <EmptyState
@@ -66,6 +68,10 @@ export function PlaylistPager({
   return (
     <Screen isFullWidth hasBottomInset={!entry.song}>
       {renderHeader(state)}
+      <PedalActions
+        nextSong={() => state.selectIndex(state.index + 1)}
+        previousSong={() => state.selectIndex(state.index - 1)}
+      />
       <SwipePager pages={pages} index={state.index} onIndexChange={state.selectIndex} />
       {renderControlBar(state)}
       {entry.song && <ItemToolbar item={entry.item} song={entry.song} />}

@@ -1,0 +1,2 @@
+export * from './bleMidiParser';
+export type * from './midiInput';
