@@ -5,20 +5,21 @@ import type { LocalNetwork } from '../localNetwork';
 import { createTcpNetwork } from '../tcpNetwork';
 import { browseServices, publishService, requestAccess } from './nativeDiscovery';
 
-const UNSPECIFIED_ADDRESS = '0.0.0.0';
+export const UNSPECIFIED_ADDRESS = '0.0.0.0';
 
-async function getIpAddress(): Promise<string | null> {
+export async function getWifiAddress(field: 'ipAddress' | 'subnet'): Promise<string | null> {
   // Wi-Fi is not the default interface while it has no internet access.
-  const { details } = await NetInfo.fetch('wifi');
-  const ipAddress = details && 'ipAddress' in details ? details.ipAddress : null;
-  return typeof ipAddress === 'string' && ipAddress !== UNSPECIFIED_ADDRESS ? ipAddress : null;
+  const state = await NetInfo.fetch('wifi');
+  const details: Record<string, unknown> = { ...state.details };
+  const address = details[field];
+  return typeof address === 'string' && address !== UNSPECIFIED_ADDRESS ? address : null;
 }
 
 export function createNativeLocalNetwork(): LocalNetwork {
   return {
     ...createTcpNetwork(TcpSockets, UNSPECIFIED_ADDRESS),
     requestAccess,
-    getIpAddress,
+    getIpAddress: () => getWifiAddress('ipAddress'),
     publishService,
     browseServices,
   };
