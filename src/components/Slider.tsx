@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import { type AccessibilityProps, View } from 'react-native';
 import {
   GestureDetector,
   useCompetingGestures,
@@ -19,6 +19,15 @@ interface SliderProps {
 }
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** Lets a screen reader adjust a slider. `direction` is 1 for up and -1 for down. */
+export function getStepActionProps(onStep: (direction: number) => void): AccessibilityProps {
+  return {
+    accessibilityActions: ACCESSIBILITY_ACTIONS,
+    onAccessibilityAction: ({ nativeEvent }) =>
+      onStep(nativeEvent.actionName === 'increment' ? 1 : -1),
+  };
+}
 
 /** Takes the width of its parent. A vertical drag is left to the enclosing scroll view. */
 export function Slider({
@@ -63,10 +72,7 @@ export function Slider({
         aria-valuemax={maximumValue}
         aria-valuenow={value}
         aria-valuetext={String(value)}
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) =>
-          changeValue(value + (nativeEvent.actionName === 'increment' ? 1 : -1))
-        }
+        {...getStepActionProps(direction => changeValue(value + direction))}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       >
         <SliderTrack fraction={(value - minimumValue) / range} />

@@ -30,6 +30,7 @@ export * from './SettingsLinkRow';
 export * from './SettingsRow';
 export * from './Skeleton';
 export * from './Slider';
+export * from './SliderTrack';
 export * from './Spinner';
 export * from './Switch';
 export * from './TextButton';
