@@ -1,8 +1,11 @@
 import type { Platform } from '../../src/platform';
 import { createFakeAppLifecycle, type FakeAppLifecycle } from './fakeAppLifecycle';
+import { createFakeAudioEngine, type FakeAudioEngine } from './fakeAudioEngine';
 import { createFakeFileSystem, type FakeFileSystem } from './fakeFileSystem';
 import { createFakeHaptics, type FakeHaptics } from './fakeHaptics';
 import { createFakeLocalNetwork, type FakeLocalNetwork } from './fakeLocalNetwork';
+import { createFakeMidiInput, type FakeMidiInput } from './fakeMidiInput';
+import { createFakeMixerClient, type FakeMixerClient } from './fakeMixerClient';
 import { createFakeNetworkStatus, type FakeNetworkStatus } from './fakeNetworkStatus';
 import {
   createFakeNotificationScheduler,
@@ -14,9 +17,12 @@ import { createFakeWakeLock, type FakeWakeLock } from './fakeWakeLock';
 
 export interface FakePlatform extends Platform {
   appLifecycle: FakeAppLifecycle;
+  audioEngine: FakeAudioEngine;
   fileSystem: FakeFileSystem;
   haptics: FakeHaptics;
   localNetwork: FakeLocalNetwork;
+  midiInput: FakeMidiInput;
+  mixerClient: FakeMixerClient;
   networkStatus: FakeNetworkStatus;
   notificationScheduler: FakeNotificationScheduler;
   shareSheet: FakeShareSheet;
@@ -29,9 +35,12 @@ export function createFakePlatform(overrides: Partial<FakePlatform> = {}): FakeP
     apiUrl: 'http://127.0.0.1:8000',
     locale: 'en-US',
     appLifecycle: createFakeAppLifecycle(),
+    audioEngine: createFakeAudioEngine(),
     fileSystem: createFakeFileSystem(),
     haptics: createFakeHaptics(),
     localNetwork: createFakeLocalNetwork(),
+    midiInput: createFakeMidiInput(),
+    mixerClient: createFakeMixerClient(),
     networkStatus: createFakeNetworkStatus(),
     notificationScheduler: createFakeNotificationScheduler(),
     shareSheet: createFakeShareSheet(),

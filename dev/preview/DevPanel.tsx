@@ -4,7 +4,9 @@ import type { ReactElement } from 'react';
 
 import accounts from '../seed/accounts.json';
 import { CopyButton } from './CopyButton';
+import { MixerControls } from './MixerControls';
 import { OfflineSwitch } from './OfflineSwitch';
+import { PedalControls } from './PedalControls';
 
 export function DevPanel(): ReactElement {
   return (
@@ -30,6 +32,8 @@ export function DevPanel(): ReactElement {
 
       <h2>Device</h2>
       <OfflineSwitch />
+      <PedalControls />
+      <MixerControls />
     </aside>
   );
 }

@@ -2,6 +2,7 @@ import { createStore, del, entries, set } from 'idb-keyval';
 import { v4 as createUuid } from 'uuid';
 
 import { showToast } from '../../src/components';
+import type { AudioEngine } from '../../src/platform';
 import { createFakePlatform, type FakePlatform } from '../fakes/createFakePlatform';
 import {
   createFakeFileSystem,
@@ -13,9 +14,12 @@ import { createFakeNetworkStatus, type FakeNetworkStatus } from '../fakes/fakeNe
 import { createFakeShareSheet } from '../fakes/fakeShareSheet';
 import { createFakeTokenStore } from '../fakes/fakeTokenStore';
 import { createBroadcastLan, getTabIpAddress } from './broadcastLan';
+import { createBrowserAudioEngine } from './browserAudioEngine';
 import { failRequestsWhileOffline } from './failRequestsWhileOffline';
 import { failWebSocketsWhileOffline } from './failWebSocketsWhileOffline';
 import { readSessionValue, writeSessionValue } from './sessionValues';
+
+export type BrowserPlatform = Omit<FakePlatform, 'audioEngine'> & { audioEngine: AudioEngine };
 
 async function createPersistentFileSystem(): Promise<FakeFileSystem> {
   const deviceId = readSessionValue('deviceId') ?? createUuid();
@@ -51,7 +55,7 @@ async function copyToClipboard(text: string): Promise<void> {
 }
 
 /** Returns fakes whose state belongs to this browser tab and survives a reload. */
-export async function createBrowserPlatform(): Promise<FakePlatform> {
+export async function createBrowserPlatform(): Promise<BrowserPlatform> {
   const apiUrl = readSessionValue('apiUrl') ?? import.meta.env.KVINTA_API_URL;
   const networkStatus = createPersistentNetworkStatus();
   // Before the first await, because Socket.IO reads window.WebSocket when its module loads.
@@ -74,5 +78,5 @@ export async function createBrowserPlatform(): Promise<FakePlatform> {
   document.addEventListener('visibilitychange', () => {
     platform.appLifecycle.setForeground(!document.hidden);
   });
-  return platform;
+  return { ...platform, audioEngine: createBrowserAudioEngine() };
 }

@@ -5,7 +5,9 @@ import { AccountScreen } from '../screens/AccountScreen';
 import { BandAdminScreen } from '../screens/BandAdminScreen';
 import { BandPickerScreen } from '../screens/BandPickerScreen';
 import { DownloadsScreen } from '../screens/DownloadsScreen';
+import { FootControllerScreen } from '../screens/FootControllerScreen';
 import { LiveScreen } from '../screens/LiveScreen';
+import { MixerScreen } from '../screens/MixerScreen';
 import { PlaylistEditorScreen } from '../screens/PlaylistEditorScreen';
 import { PlaylistScreen } from '../screens/PlaylistScreen';
 import { PlaylistSongScreen } from '../screens/PlaylistSongScreen';
@@ -16,9 +18,9 @@ import { TabNavigator } from './TabNavigator';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
 
 const EDITOR_OPTIONS = { animation: 'slide_from_bottom' } as const;
-// A horizontal swipe turns the page, so it must not also go back.
-const PAGER_OPTIONS = { gestureEnabled: false };
-const LIVE_OPTIONS = { ...EDITOR_OPTIONS, ...PAGER_OPTIONS };
+// A horizontal drag turns the page or moves a fader, so it must not also go back.
+const HORIZONTAL_DRAG_OPTIONS = { gestureEnabled: false };
+const LIVE_OPTIONS = { ...EDITOR_OPTIONS, ...HORIZONTAL_DRAG_OPTIONS };
 
 export function SignedInNavigator(): ReactElement {
   const activeBand = useContext(ActiveBandContext);
@@ -34,6 +36,8 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen name="Account" component={AccountScreen} />
           <Stack.Screen name="BandAdmin" component={BandAdminScreen} />
           <Stack.Screen name="Downloads" component={DownloadsScreen} />
+          <Stack.Screen name="Mixer" component={MixerScreen} options={HORIZONTAL_DRAG_OPTIONS} />
+          <Stack.Screen name="FootController" component={FootControllerScreen} />
           <Stack.Screen name="Live" component={LiveScreen} options={LIVE_OPTIONS} />
           <Stack.Screen name="Playlist" component={PlaylistScreen} />
           <Stack.Screen
@@ -44,7 +48,7 @@ export function SignedInNavigator(): ReactElement {
           <Stack.Screen
             name="PlaylistSong"
             component={PlaylistSongScreen}
-            options={PAGER_OPTIONS}
+            options={HORIZONTAL_DRAG_OPTIONS}
           />
           <Stack.Screen name="Song" component={SongScreen} />
           <Stack.Screen name="SongEditor" component={SongEditorScreen} options={EDITOR_OPTIONS} />

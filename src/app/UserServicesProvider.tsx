@@ -8,12 +8,16 @@ import { ActiveBandContext, BandsContext, getActiveBand } from '../features/band
 import { ChartPreferencesContext } from '../features/chartView';
 import { DownloadsContext } from '../features/downloads';
 import { DraftsContext } from '../features/editor';
+import { FootControllerContext } from '../features/footController';
 import { FoldersContext } from '../features/library';
 import { LiveContext } from '../features/live';
+import { MetronomeContext } from '../features/metronome';
+import { MixerContext } from '../features/mixer';
 import { NotesContext } from '../features/notes';
 import { PlaylistsContext } from '../features/playlists';
 import { SongsContext } from '../features/songs';
 import { SyncContext } from '../features/syncStatus';
+import { TimersContext } from '../features/timers';
 import type { UserServices } from './createUserServices';
 
 type WrapChildren = (children: ReactNode) => ReactElement;
@@ -42,6 +46,10 @@ export function UserServicesProvider({
     bindContext(PlaylistsContext, services.playlists),
     bindContext(SongsContext, services.songs),
     bindContext(SyncContext, services.sync),
+    bindContext(FootControllerContext, services.stageTools.footController),
+    bindContext(MetronomeContext, services.stageTools.metronome),
+    bindContext(MixerContext, services.stageTools.mixer),
+    bindContext(TimersContext, services.stageTools.timers),
   ];
   return wrappers.reduce<ReactNode>((content, wrapChildren) => wrapChildren(content), children);
 }

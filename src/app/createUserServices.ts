@@ -20,6 +20,7 @@ import type { SyncService } from '../features/syncStatus';
 import type { Platform } from '../platform';
 import { createUserStorage } from '../storage';
 import { createSyncScheduler, loadSyncedContent } from '../sync';
+import { createStageTools, type StageTools } from './createStageTools';
 import { createSyncSteps } from './syncSteps';
 import { startSyncTriggers } from './syncTriggers';
 
@@ -36,6 +37,7 @@ export interface UserServices {
   notes: NotesService;
   playlists: PlaylistsService;
   songs: SongsService;
+  stageTools: StageTools;
   sync: SyncService;
   stop(): Promise<void>;
 }
@@ -61,12 +63,13 @@ export async function createUserServices({
   // A response that arrives after the stop finds the storage closed, which is not a failure.
   const reportError = (error: unknown): void => (isStopped ? undefined : onError(error));
   const storage = createUserStorage({ fileSystem, userId, onWriteError: reportError });
-  const [profile, bands, content, chartPreferences, drafts] = await Promise.all([
+  const [profile, bands, content, chartPreferences, drafts, stageTools] = await Promise.all([
     createProfileService(api, storage),
     createBandsService(api, storage),
     loadSyncedContent(api, storage),
     createChartPreferencesService(storage),
     createDraftsService(storage),
+    createStageTools(platform, storage, t),
   ]);
   const { collections, replicas, queue } = content;
   const downloads = await createDownloadsService(storage.documents, content, reportError);
@@ -101,6 +104,7 @@ export async function createUserServices({
   async function stopServices(): Promise<void> {
     isStopped = true;
     live.stop();
+    Object.values(stageTools).forEach(tool => tool.stop());
     stopSyncTriggers();
     scheduler.stop();
     await storage.close();
@@ -133,6 +137,7 @@ export async function createUserServices({
     notes: createNotesService(collections.notes, userId),
     playlists,
     songs,
+    stageTools,
     sync: { content, scheduler },
     stop: stopServices,
   };

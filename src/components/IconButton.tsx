@@ -48,7 +48,9 @@ export function IconButton({
 const useStyles = createThemedStyles(colors => ({
   button: {
     width: sizes.touchTarget,
+    minWidth: sizes.compactTouchTarget,
     height: sizes.touchTarget,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: sizes.radius,

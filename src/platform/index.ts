@@ -5,3 +5,6 @@ export type * from './notificationScheduler';
 export type * from './platform';
 export type * from './tokenStore';
 export * from './PlatformContext';
+export * from './audio';
+export * from './midi';
+export * from './mixer';

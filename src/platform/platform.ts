@@ -1,6 +1,9 @@
+import type { AudioEngine } from './audio';
 import type { AppLifecycle, Haptics, NetworkStatus, ShareSheet, WakeLock } from './device';
 import type { FileSystem } from './fileSystem';
 import type { LocalNetwork } from './localNetwork';
+import type { MidiInput } from './midi';
+import type { MixerClient } from './mixer';
 import type { NotificationScheduler } from './notificationScheduler';
 import type { TokenStore } from './tokenStore';
 
@@ -11,9 +14,12 @@ export interface Platform {
   /** BCP 47 tag of the device's language, such as "sk-SK". */
   locale: string;
   appLifecycle: AppLifecycle;
+  audioEngine: AudioEngine;
   fileSystem: FileSystem;
   haptics: Haptics;
   localNetwork: LocalNetwork;
+  midiInput: MidiInput;
+  mixerClient: MixerClient;
   networkStatus: NetworkStatus;
   notificationScheduler: NotificationScheduler;
   shareSheet: ShareSheet;

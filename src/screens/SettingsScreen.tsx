@@ -7,6 +7,8 @@ import { SettingsLinkRow } from '../components';
 import { useUser } from '../features/auth';
 import { useActiveBand } from '../features/bands';
 import { useDownloadCount } from '../features/downloads';
+import { FootControllerSettingsRow } from '../features/footController';
+import { MixerSettingsRow } from '../features/mixer';
 import { SignOutButton } from '../features/pendingChanges';
 import { DisplaySettings } from '../features/settings';
 import { sizes, spacing } from '../theme';
@@ -37,6 +39,8 @@ export function SettingsScreen(): ReactElement {
         </View>
         <DisplaySettings />
         <View>
+          <FootControllerSettingsRow onPress={() => navigation.navigate('FootController')} />
+          <MixerSettingsRow onPress={() => navigation.navigate('Mixer')} />
           <SettingsLinkRow
             label={t('downloads.settingsLabel')}
             value={t('downloads.title')}

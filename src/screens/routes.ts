@@ -20,6 +20,8 @@ export type RootStackParamList = {
   Account: undefined;
   BandAdmin: undefined;
   Downloads: undefined;
+  FootController: undefined;
+  Mixer: undefined;
   /** Shows the session that the device has joined. */
   Live: undefined;
   Playlist: { playlistId: string };

@@ -3,6 +3,8 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, xxxl: 48
 export const sizes = {
   screenMargin: 24,
   maxContentWidth: 640,
+  /** Up to this width, crowded rows use smaller text. */
+  narrowScreenWidth: 350,
   radius: 2,
   borderWidth: 1,
   touchTarget: 48,

@@ -1,31 +1,30 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText, IconButton } from '../../components';
 import { createThemedStyles, layoutStyles, sizes, spacing } from '../../theme';
+import { MetronomeButton } from '../metronome';
+import { TimersButton } from '../timers';
 import { DisplaySheet } from './DisplaySheet';
 import { KeyPicker } from './KeyPicker';
 import { KeyStepper } from './KeyStepper';
 import { ToolbarButton } from './ToolbarButton';
 import type { ChartDisplay } from './useChartDisplay';
 
-interface ChartToolbarProps extends PropsWithChildren {
+interface ChartToolbarProps {
   display: ChartDisplay;
   isPickerOpen: boolean;
   onTogglePicker: () => void;
 }
 
-const NUMBERS_BUTTON_WIDTH = 56;
-
-/** The key picker and the controls below a chart. `children` are further buttons. */
+/** The key picker and the controls below a chart. */
 export function ChartToolbar({
   display,
   isPickerOpen,
   onTogglePicker,
-  children,
 }: ChartToolbarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -54,7 +53,7 @@ export function ChartToolbar({
           aria-label={t('chartView.nashvilleNumbers')}
           aria-checked={showsNumbers}
           isFilled={showsNumbers}
-          minWidth={NUMBERS_BUTTON_WIDTH}
+          width={sizes.compactTouchTarget}
           onPress={() => display.setMode(showsNumbers ? 'chords' : 'numbers')}
         >
           <AppText
@@ -71,7 +70,8 @@ export function ChartToolbar({
           label={t('chartView.display')}
           onPress={() => setIsSheetOpen(true)}
         />
-        {children}
+        <MetronomeButton song={display.song} />
+        <TimersButton />
       </View>
       <DisplaySheet display={display} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>
@@ -79,9 +79,9 @@ export function ChartToolbar({
 }
 
 const useStyles = createThemedStyles(colors => ({
+  toolbar: { borderTopWidth: sizes.borderWidth, borderTopColor: colors.text },
   // Leaves seven 44 pt keys on a 320 pt screen.
-  toolbar: { paddingHorizontal: 6, borderTopWidth: sizes.borderWidth, borderTopColor: colors.text },
-  picker: { paddingTop: spacing.sm },
+  picker: { paddingHorizontal: 6, paddingTop: spacing.sm },
   buttons: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -4,10 +4,11 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatKey, transposeKey } from '../../chart';
 import { AppText, Icon, IconButton } from '../../components';
+import { sizes } from '../../theme';
 import { ToolbarButton } from './ToolbarButton';
 import type { ChartDisplay } from './useChartDisplay';
 
@@ -18,7 +19,10 @@ interface KeyStepperProps {
 }
 
 // Fits the widest key name, so that − and + stay under the finger while stepping.
-const KEY_BUTTON_WIDTH = 72;
+const KEY_BUTTON_SIZES = {
+  regular: { width: 72, fontSize: 22 },
+  narrow: { width: 54, fontSize: 17 },
+};
 
 export function KeyStepper({
   display,
@@ -28,6 +32,8 @@ export function KeyStepper({
   const { t } = useTranslation();
   const { displayKey, writtenKey, notation } = display.options;
   const keyName = formatKey(displayKey, notation);
+  const isNarrow = useWindowDimensions().width <= sizes.narrowScreenWidth;
+  const { width, fontSize } = KEY_BUTTON_SIZES[isNarrow ? 'narrow' : 'regular'];
 
   function stepKey(semitones: number): void {
     display.selectKey(transposeKey(displayKey, semitones, writtenKey));
@@ -39,10 +45,15 @@ export function KeyStepper({
       <ToolbarButton
         aria-label={t('chartView.currentKey', { key: keyName })}
         aria-expanded={isPickerOpen}
-        minWidth={KEY_BUTTON_WIDTH}
+        width={width}
         onPress={onTogglePicker}
       >
-        <AppText variant="chord" color="accent" maxFontSizeMultiplier={1.2} style={styles.key}>
+        <AppText
+          variant="chord"
+          color="accent"
+          maxFontSizeMultiplier={1.2}
+          style={[styles.key, { fontSize }]}
+        >
           {keyName}
         </AppText>
         <Icon source={isPickerOpen ? ChevronDown : ChevronUp} size={14} />
@@ -53,5 +64,5 @@ export function KeyStepper({
 }
 
 const styles = StyleSheet.create({
-  key: { fontSize: 22, lineHeight: 29 },
+  key: { lineHeight: 29 },
 });

@@ -5,13 +5,13 @@ import { createThemedStyles, opacities, sizes } from '../../theme';
 
 interface ToolbarButtonProps extends Omit<PressableProps, 'style'> {
   isFilled?: boolean;
-  minWidth: number;
+  width: number;
 }
 
 /** A toolbar button whose content is text. */
 export function ToolbarButton({
   isFilled = false,
-  minWidth,
+  width,
   ...pressableProps
 }: ToolbarButtonProps): ReactElement {
   const styles = useStyles();
@@ -20,7 +20,7 @@ export function ToolbarButton({
       role="button"
       style={({ pressed }) => [
         styles.button,
-        { minWidth },
+        { width },
         isFilled && styles.filled,
         pressed && styles.pressed,
       ]}

@@ -15,6 +15,7 @@ export interface KeySelection {
 }
 
 export interface ChartDisplay {
+  song: Song;
   options: DisplayOptions;
   bandKey?: string;
   selectKey: (key: string) => void;
@@ -43,6 +44,7 @@ export function useChartDisplay(song: Song, keySelection: KeySelection): ChartDi
   }
 
   return {
+    song,
     options,
     bandKey: keySelection.bandKey,
     selectKey,

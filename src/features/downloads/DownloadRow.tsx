@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Icon, IconButton, ListRow, useErrorToast } from '../../components';
-import { useLanguage } from '../../i18n';
+import { formatCalendarDate, getCalendarDate, useLanguage } from '../../i18n';
 import { sizes, spacing } from '../../theme';
 import { useDownloadsService } from './contexts';
 import { getSizeInKilobytes, type OfflineEntry } from './offlineEntry';
@@ -17,11 +17,11 @@ export function DownloadRow({ entry }: { entry: OfflineEntry }): ReactElement {
   const downloads = useDownloadsService();
   const showError = useErrorToast();
   const size = t('downloads.kilobytes', { size: getSizeInKilobytes(entry) });
-  const date = new Date(entry.downloadedAt).toLocaleDateString(language, {
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  });
+  const date = formatCalendarDate(
+    getCalendarDate(new Date(entry.downloadedAt)),
+    language,
+    'shortWithYear',
+  );
 
   return (
     <ListRow

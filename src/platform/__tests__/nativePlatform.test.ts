@@ -20,6 +20,9 @@ jest.mock('react-native-haptic-feedback', () => ({
   HapticFeedbackTypes: { notificationWarning: 'notificationWarning' },
   trigger: jest.fn(),
 }));
+jest.mock('react-native-audio-api', () => ({}));
+jest.mock('react-native-ble-manager', () => ({}));
+jest.mock('react-native-udp', () => ({}));
 jest.mock('react-native-keychain', () => ({}));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 jest.mock('react-native-tcp-socket', () => ({}));

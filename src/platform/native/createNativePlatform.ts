@@ -1,8 +1,11 @@
 import type { Platform } from '../platform';
 import { createNativeAppLifecycle } from './nativeAppLifecycle';
+import { createNativeAudioEngine } from './nativeAudioEngine';
 import { createNativeFileSystem } from './nativeFileSystem';
 import { createNativeHaptics } from './nativeHaptics';
 import { createNativeLocalNetwork } from './nativeLocalNetwork';
+import { createNativeMidiInput } from './nativeMidiInput';
+import { createNativeMixerClient } from './nativeMixerClient';
 import { createNativeNetworkStatus } from './nativeNetworkStatus';
 import { createNativeNotificationScheduler } from './nativeNotificationScheduler';
 import { createNativeShareSheet } from './nativeShareSheet';
@@ -18,9 +21,12 @@ export function createNativePlatform(): Platform {
     // iOS chooses among the languages in CFBundleLocalizations of Info.plist.
     locale: new Intl.DateTimeFormat().resolvedOptions().locale,
     appLifecycle: createNativeAppLifecycle(),
+    audioEngine: createNativeAudioEngine(),
     fileSystem: createNativeFileSystem(),
     haptics: createNativeHaptics(),
     localNetwork: createNativeLocalNetwork(),
+    midiInput: createNativeMidiInput(),
+    mixerClient: createNativeMixerClient(),
     networkStatus: createNativeNetworkStatus(),
     notificationScheduler: createNativeNotificationScheduler(),
     shareSheet: createNativeShareSheet(),

@@ -1,8 +1,24 @@
-<manifest xmlns:android="http://schemas.android.com/apk/res/android">
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
 
     <uses-permission android:name="android.permission.INTERNET" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" />
+    <uses-permission android:name="android.permission.BLUETOOTH_CONNECT" />
+    <uses-permission
+      android:name="android.permission.BLUETOOTH_SCAN"
+      android:usesPermissionFlags="neverForLocation" />
+    <!-- A Bluetooth scan needs the location permission only up to Android 11. -->
+    <uses-permission
+      android:name="android.permission.ACCESS_FINE_LOCATION"
+      android:maxSdkVersion="30"
+      tools:node="replace" />
+    <uses-permission
+      android:name="android.permission.ACCESS_COARSE_LOCATION"
+      android:maxSdkVersion="30"
+      tools:node="replace" />
+
+    <uses-feature android:name="android.hardware.bluetooth_le" android:required="false" />
 
     <application
       android:name=".MainApplication"

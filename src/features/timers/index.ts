@@ -1,0 +1,3 @@
+export { TimersContext } from './contexts';
+export * from './TimersButton';
+export * from './timersService';
