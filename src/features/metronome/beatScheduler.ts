@@ -36,16 +36,17 @@ export function createBeatScheduler(
   initialSettings: MetronomeSettings,
 ): BeatScheduler {
   let settings = initialSettings;
-  let origin = { time: player.getCurrentTime() + START_DELAY_SECONDS, index: 0, indexInBar: 0 };
-  let nextOffset = 0;
+  let origin = { time: player.getCurrentTime() + START_DELAY_SECONDS, index: 0 };
+  let nextIndex = 0;
+  let downbeatIndex = 0;
   /** The current beat, then the pending ones. */
   let beats: Beat[] = [];
 
   // Each time is computed from the origin, so rounding errors do not accumulate.
   const getNextBeat = (): Beat => ({
-    time: origin.time + (nextOffset * 60) / settings.bpm,
-    index: origin.index + nextOffset,
-    indexInBar: (origin.indexInBar + nextOffset) % getBeatsPerBar(settings.timeSignature),
+    time: origin.time + ((nextIndex - origin.index) * 60) / settings.bpm,
+    index: nextIndex,
+    indexInBar: (nextIndex - downbeatIndex) % getBeatsPerBar(settings.timeSignature),
   });
   const listBeatsUntil = (time: number): Beat[] => beats.filter(beat => beat.time <= time);
 
@@ -62,7 +63,7 @@ export function createBeatScheduler(
     while (beat.time < currentTime + LOOKAHEAD_SECONDS) {
       // Late beats would all sound at once. Skipping them preserves the position in the bar.
       if (beat.time >= currentTime + MIN_LEAD_SECONDS) scheduleBeat(beat);
-      nextOffset += 1;
+      nextIndex += 1;
       beat = getNextBeat();
     }
   }
@@ -73,9 +74,11 @@ export function createBeatScheduler(
     player.cancelClicksAfter(cutoffTime);
     beats = listBeatsUntil(cutoffTime);
     settings = newSettings;
-    origin = getFollowingBeat(beats.at(-1), settings.bpm, cutoffTime);
-    if (restartsBar) origin.indexInBar = 0;
-    nextOffset = 0;
+
+    const lastBeat = beats.at(-1) ?? { time: -Infinity, index: -1 };
+    nextIndex = lastBeat.index + 1;
+    origin = { time: Math.max(lastBeat.time + 60 / settings.bpm, cutoffTime), index: nextIndex };
+    if (restartsBar) downbeatIndex = nextIndex;
     fillLookahead(currentTime);
   }
 
@@ -83,14 +86,5 @@ export function createBeatScheduler(
     scheduleBeats: () => fillLookahead(player.getCurrentTime()),
     applySettings,
     getCurrentBeat: () => listBeatsUntil(player.getCurrentTime()).at(-1) ?? null,
-  };
-}
-
-function getFollowingBeat(beat: Beat | undefined, bpm: number, earliestTime: number): Beat {
-  if (!beat) return { time: earliestTime, index: 0, indexInBar: 0 };
-  return {
-    time: Math.max(beat.time + 60 / bpm, earliestTime),
-    index: beat.index + 1,
-    indexInBar: beat.indexInBar + 1,
   };
 }

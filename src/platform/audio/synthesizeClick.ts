@@ -36,19 +36,25 @@ function getPartial(input: SampleInput, frequencyHz: number, decaySeconds: numbe
   return getSine(input.time, pitchHz) * getDecay(input.time, decaySeconds);
 }
 
+/** Rounds off the peaks of a noisy sound, which makes it louder at the same peak amplitude. */
+function saturateSample(sample: number): number {
+  return Math.tanh(1.5 * sample);
+}
+
 function getHiHatSample(input: SampleInput): number {
-  const decaySeconds = input.accent === 'primary' ? 0.045 : 0.03;
-  const ringing = getPartial(input, 5_400, decaySeconds) + getPartial(input, 7_130, decaySeconds);
-  return input.noise * getDecay(input.time, decaySeconds) + 0.25 * ringing;
+  const decaySeconds = input.accent === 'primary' ? 0.04 : 0.03;
+  const ringing = getPartial(input, 4_300, decaySeconds) + getPartial(input, 5_870, decaySeconds);
+  return saturateSample(input.noise * getDecay(input.time, decaySeconds) + 0.2 * ringing);
 }
 
 /** An accent adds a kick to the snare, because a phone speaker barely reproduces a kick alone. */
 function getDrumsSample(input: SampleInput): number {
   const { time, noise, accent } = input;
-  const shell = getPartial(input, 210, 0.035) + 0.8 * getPartial(input, 370, 0.03);
-  const snare = shell + 0.7 * noise * getDecay(time, 0.035);
-  if (accent !== 'primary') return snare;
-  return snare + getSine(time, 70 + 90 * getDecay(time, 0.03)) * getDecay(time, 0.05);
+  const shell = 0.7 * getPartial(input, 210, 0.035) + 0.7 * getPartial(input, 370, 0.03);
+  const snare = shell + noise * getDecay(time, 0.035);
+  if (accent !== 'primary') return saturateSample(snare);
+  const kick = getSine(time, 70 + 90 * getDecay(time, 0.03)) * getDecay(time, 0.05);
+  return saturateSample(snare + 0.6 * kick);
 }
 
 const VOICES: Record<Timbre, Voice> = {
@@ -66,7 +72,7 @@ const VOICES: Record<Timbre, Voice> = {
   drums: { durationSeconds: 0.18, peakAmplitude: 0.95, getSample: getDrumsSample },
   beep: {
     durationSeconds: 0.06,
-    peakAmplitude: 0.4,
+    peakAmplitude: 0.33,
     getSample: input => getPartial(input, 1_175, 0.15),
   },
 };
