@@ -82,7 +82,10 @@ const useStyles = createThemedStyles(colors => ({
   toolbar: { borderTopWidth: sizes.borderWidth, borderTopColor: colors.text },
   // Leaves seven 44 pt keys on a 320 pt screen.
   picker: { paddingHorizontal: 6, paddingTop: spacing.sm },
+  // The margin shrinks to nothing on a 320 pt screen, which the seven buttons fill.
   buttons: {
+    width: '96%',
+    minWidth: 320,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-around',
