@@ -10,19 +10,18 @@ const CURRENT_DOT_SIZE = 18;
 /** One dot for each beat of the bar. An accented beat has a heavier outline. */
 export function BeatDots(): ReactElement {
   const styles = useStyles();
-  const timeSignature = useMetronome(state => state.timeSignature);
-  const hasAccent = useMetronome(state => state.hasAccent);
-  const currentIndex = useMetronome(state => state.beat?.indexInBar);
+  const { beat, hasAccent, bpm, timeSignature } = useMetronome(state => state);
+  const tempo = { bpm, timeSignature };
 
   return (
     <View aria-hidden style={styles.row}>
-      {Array.from({ length: getBeatsPerBar(timeSignature) }, (_, index) => (
+      {Array.from({ length: getBeatsPerBar(tempo) }, (_, index) => (
         <View key={index} style={styles.cell}>
           <View
             style={[
               styles.dot,
-              hasAccent && getAccent(timeSignature, index) !== 'none' && styles.accentedDot,
-              index === currentIndex && styles.currentDot,
+              hasAccent && getAccent(tempo, index) !== 'none' && styles.accentedDot,
+              index === beat?.indexInBar && styles.currentDot,
             ]}
           />
         </View>

@@ -1,20 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  BottomSheet,
-  SettingsChoiceRow,
-  SettingsRow,
-  type SheetProps,
-  Switch,
-} from '../../components';
-import { TIMBRES } from '../../platform/audio';
+import { BottomSheet, SettingsRow, type SheetProps, Switch } from '../../components';
 import { BeatDots } from './BeatDots';
 import { useMetronome, useMetronomeService } from './contexts';
 import type { MetronomeSong } from './metronomeService';
 import { PlaybackButtons } from './PlaybackButtons';
 import { SongTempoRow } from './SongTempoRow';
 import { TempoControl } from './TempoControl';
+import { TimbreRow } from './TimbreRow';
 import { TimeSignatureRow } from './TimeSignatureRow';
 
 interface MetronomeSheetProps extends SheetProps {
@@ -24,7 +18,6 @@ interface MetronomeSheetProps extends SheetProps {
 export function MetronomeSheet({ song, ...sheetProps }: MetronomeSheetProps): ReactElement {
   const { t } = useTranslation();
   const { setPreferences } = useMetronomeService();
-  const timbre = useMetronome(state => state.timbre);
   const hasAccent = useMetronome(state => state.hasAccent);
 
   return (
@@ -33,12 +26,7 @@ export function MetronomeSheet({ song, ...sheetProps }: MetronomeSheetProps): Re
       <TempoControl />
       <SongTempoRow song={song} />
       <TimeSignatureRow />
-      <SettingsChoiceRow
-        label={t('metronome.sound')}
-        options={TIMBRES.map(value => ({ value, label: t(`metronome.timbres.${value}`) }))}
-        value={timbre}
-        onChange={value => setPreferences({ timbre: value })}
-      />
+      <TimbreRow />
       <SettingsRow label={t('metronome.accent')}>
         <Switch
           label={t('metronome.firstBeat')}

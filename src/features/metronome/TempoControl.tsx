@@ -7,13 +7,13 @@ import { StyleSheet, View } from 'react-native';
 import { limits } from '../../api';
 import { AppText, IconButton, Slider } from '../../components';
 import { useMetronome, useMetronomeService } from './contexts';
-import { hasEighthNoteBeat } from './timeSignature';
+import { getCompoundBeatUnit } from './timeSignature';
 
 export function TempoControl(): ReactElement {
   const { t } = useTranslation();
   const { setBpm } = useMetronomeService();
   const bpm = useMetronome(state => state.bpm);
-  const countsEighthNotes = useMetronome(state => hasEighthNoteBeat(state.timeSignature));
+  const beatUnit = useMetronome(getCompoundBeatUnit);
 
   return (
     <View>
@@ -37,7 +37,7 @@ export function TempoControl(): ReactElement {
         />
       </View>
       <AppText variant="label" color="textSecondary" align="center">
-        {t(countsEighthNotes ? 'metronome.eighthNoteBpm' : 'metronome.bpm')}
+        {t(beatUnit ? `metronome.compoundBpm.${beatUnit}` : 'metronome.bpm')}
       </AppText>
       <Slider
         label={t('metronome.tempo')}

@@ -1,9 +1,7 @@
 import type { ClickPlayer, Timbre } from '../../platform/audio';
-import { getAccent, getBeatsPerBar } from './timeSignature';
+import { getAccent, getBeatsPerBar, type Tempo } from './timeSignature';
 
-export interface MetronomeSettings {
-  bpm: number;
-  timeSignature: string;
+export interface MetronomeSettings extends Tempo {
   timbre: Timbre;
   hasAccent: boolean;
 }
@@ -46,13 +44,13 @@ export function createBeatScheduler(
   const getNextBeat = (): Beat => ({
     time: origin.time + ((nextIndex - origin.index) * 60) / settings.bpm,
     index: nextIndex,
-    indexInBar: (nextIndex - downbeatIndex) % getBeatsPerBar(settings.timeSignature),
+    indexInBar: (nextIndex - downbeatIndex) % getBeatsPerBar(settings),
   });
   const listBeatsUntil = (time: number): Beat[] => beats.filter(beat => beat.time <= time);
 
   function scheduleBeat(beat: Beat): void {
-    const { timbre, hasAccent, timeSignature } = settings;
-    const accent = hasAccent ? getAccent(timeSignature, beat.indexInBar) : 'none';
+    const { timbre, hasAccent } = settings;
+    const accent = hasAccent ? getAccent(settings, beat.indexInBar) : 'none';
     player.scheduleClick(beat.time, { timbre, accent });
     beats.push(beat);
   }

@@ -6,9 +6,9 @@ import type { UserStorage } from '../../storage';
 import type { MetronomeSettings } from './beatScheduler';
 import { createMetronomePlayer, type MetronomeState } from './metronomePlayer';
 import type { PlaybackPlatform } from './playback';
+import type { Tempo } from './timeSignature';
 
 export type MetronomeSong = Pick<Song, 'id' | 'bpm' | 'timeSignature'>;
-type Tempo = Pick<MetronomeSettings, 'bpm' | 'timeSignature'>;
 type Preferences = Pick<MetronomeSettings, 'timbre' | 'hasAccent'>;
 
 export interface MetronomeService {

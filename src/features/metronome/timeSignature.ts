@@ -1,19 +1,33 @@
 import type { Accent } from '../../platform/audio';
 
-const COMPOUND_GROUP_SIZE = 3;
-
-/** The BPM counts the written note value, so a bar of 6/8 has six beats. */
-export function getBeatsPerBar(timeSignature: string): number {
-  return Number.parseInt(timeSignature, 10);
+export interface Tempo {
+  bpm: number;
+  timeSignature: string;
 }
 
-export function hasEighthNoteBeat(timeSignature: string): boolean {
-  return timeSignature.endsWith('/8');
+const COMPOUND_TIME_SIGNATURES = ['6/8', '9/8', '12/8'];
+const GROUP_SIZE = 3;
+const MIN_EIGHTH_NOTE_BPM = 100;
+
+/**
+ * Returns the note value that the BPM counts in compound time, or null in any other. Charts give
+ * the same 6/8 tempo as 50 dotted quarters or as 150 eighths, so the magnitude decides.
+ */
+export function getCompoundBeatUnit({
+  bpm,
+  timeSignature,
+}: Tempo): 'dottedQuarter' | 'eighth' | null {
+  if (!COMPOUND_TIME_SIGNATURES.includes(timeSignature)) return null;
+  return bpm < MIN_EIGHTH_NOTE_BPM ? 'dottedQuarter' : 'eighth';
 }
 
-/** In 6/8, 9/8 and 12/8 each later group of three starts with a secondary accent. */
-export function getAccent(timeSignature: string, indexInBar: number): Accent {
+export function getBeatsPerBar(tempo: Tempo): number {
+  const noteCount = Number.parseInt(tempo.timeSignature, 10);
+  return getCompoundBeatUnit(tempo) === 'dottedQuarter' ? noteCount / GROUP_SIZE : noteCount;
+}
+
+export function getAccent(tempo: Tempo, indexInBar: number): Accent {
   if (indexInBar === 0) return 'primary';
-  const isCompound = getBeatsPerBar(timeSignature) % COMPOUND_GROUP_SIZE === 0;
-  return isCompound && indexInBar % COMPOUND_GROUP_SIZE === 0 ? 'secondary' : 'none';
+  const startsGroup = getCompoundBeatUnit(tempo) === 'eighth' && indexInBar % GROUP_SIZE === 0;
+  return startsGroup ? 'secondary' : 'none';
 }

@@ -48,6 +48,17 @@ it('restores the tempo and time signature of the song', async () => {
   expect(screen.getByRole('radio', { name: '3/4' })).toBeChecked();
 });
 
+it('plays the chosen sound', async () => {
+  const audioEngine = await openMetronome();
+  await pressButton(/Click/);
+  fireEvent.press(screen.getByRole('radio', { name: 'Hi-hat' }));
+
+  await pressButton('Start');
+  await advanceTime(500);
+
+  expect(audioEngine.listPlayedClicks()).toMatchObject([{ timbre: 'hiHat' }]);
+});
+
 it('shows the beat on the toolbar button after the sheet closes', async () => {
   await openMetronome();
   await pressButton('Start');

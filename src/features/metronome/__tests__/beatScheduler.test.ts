@@ -42,6 +42,14 @@ it.each([
   expect(getAccentPattern()).toBe(expectedPattern);
 });
 
+it('counts 6/8 in dotted quarters below 100 BPM', () => {
+  const { advanceTime, getAccentPattern } = startScheduler({ timeSignature: '6/8', bpm: 60 });
+
+  advanceTime(4_200);
+
+  expect(getAccentPattern()).toBe('X.X.X');
+});
+
 it('misses no beat while the JS thread is blocked for 1.5 s', () => {
   const { advanceTime, listTimesMs } = startScheduler();
 

@@ -2,8 +2,8 @@ import { TIMBRES } from '../audioEngine';
 import { synthesizeClick } from '../synthesizeClick';
 
 const SAMPLE_RATE = 48_000;
-// A spacing of 10 Hz resolves the first 0.1 s, which holds nearly all of a sound's energy.
-const FREQUENCIES_HZ = Array.from({ length: 1_600 }, (_, index) => 10 * (index + 1));
+// A spacing of 5 Hz resolves a sound of up to 0.2 s.
+const FREQUENCIES_HZ = Array.from({ length: 3_200 }, (_, index) => 5 * (index + 1));
 
 function sumValues(values) {
   return values.reduce((sum, value) => sum + value, 0);
