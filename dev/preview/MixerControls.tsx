@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import type { FakePlatform } from '../fakes/createFakePlatform';
 import { FAKE_MIXER_ADDRESS } from '../fakes/fakeMixerClient';
 
-const FAULTS: Record<string, (device: FakePlatform, isActive: boolean) => void> = {
+const FAULTS: Record<string, (device: Window['kvintaDevice'], isActive: boolean) => void> = {
   'Not responding': (device, isActive) => device.mixerClient.mixer.setResponding(!isActive),
   [`Found only at ${FAKE_MIXER_ADDRESS.host}`]: (device, isActive) =>
     device.mixerClient.setDiscoverable(!isActive),

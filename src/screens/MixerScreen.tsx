@@ -7,9 +7,13 @@ import type { ScreenProps } from './routes';
 
 export function MixerScreen({ navigation }: ScreenProps<'Mixer'>): ReactElement {
   const { t } = useTranslation();
+  const isFromSettings = navigation.getState().routes.at(-2)?.name === 'Tabs';
   return (
     <Screen>
-      <ScreenHeader label={t('common.back')} onBack={navigation.goBack} />
+      <ScreenHeader
+        label={t(isFromSettings ? 'settings.title' : 'common.back')}
+        onBack={navigation.goBack}
+      />
       <MonitorMix />
     </Screen>
   );

@@ -1,10 +1,11 @@
 import { type Mixer, MIXER_TIMEOUT_MS } from './mixerClient';
 import { decodeOscMessage, encodeOscMessage } from './osc';
 import { INFO_REQUEST, parseMixerInfo } from './protocol';
-import { isSameAddress, type OpenUdpSocket, type UdpAddress } from './udpSocket';
+import { isSameAddress, type OpenUdpSocket, type UdpAddress, type UdpSocket } from './udpSocket';
 
-const BATCH_SIZE = 32;
-const BATCH_INTERVAL_MS = 25;
+const BATCH_SIZE = 64;
+const BATCH_INTERVAL_MS = 50;
+const BIND_DELAY_MS = 50;
 /** Every address is probed again in each round, because a probe or its reply may be lost. */
 const ROUND_INTERVAL_MS = 500;
 
@@ -14,6 +15,20 @@ interface ScanOptions {
   /** The scan ends early when this many mixers have replied. */
   maxMixerCount: number;
   signal: AbortSignal;
+}
+
+/** Returns the function that stops probing and closes `socket`. */
+function startProbing(socket: UdpSocket, addresses: UdpAddress[]): () => void {
+  const probe = encodeOscMessage(INFO_REQUEST);
+  const sendProbes = (): void => addresses.forEach(address => socket.send(probe, address));
+  const firstRoundTimer = setTimeout(sendProbes, BIND_DELAY_MS);
+  const roundTimer = setInterval(sendProbes, ROUND_INTERVAL_MS);
+
+  return () => {
+    clearTimeout(firstRoundTimer);
+    clearInterval(roundTimer);
+    socket.close();
+  };
 }
 
 /** Probes by unicast, because iOS allows a broadcast only with an entitlement from Apple. */
@@ -27,20 +42,17 @@ export async function scanAddresses({
 
   return new Promise(resolve => {
     const mixers: Mixer[] = [];
-    const probe = encodeOscMessage(INFO_REQUEST);
-    let pendingAddresses = [...addresses];
-    const socket = openSocket(handlePacket);
-    const batchTimer = setInterval(sendBatch, BATCH_INTERVAL_MS);
-    const roundTimer = setInterval(startRound, ROUND_INTERVAL_MS);
+    const pendingAddresses = [...addresses];
+    const stopFunctions: (() => void)[] = [];
+    const batchTimer = setInterval(startBatch, BATCH_INTERVAL_MS);
     const timeoutTimer = setTimeout(finishScan, MIXER_TIMEOUT_MS);
     signal.addEventListener('abort', finishScan);
 
-    function sendBatch(): void {
-      pendingAddresses.splice(0, BATCH_SIZE).forEach(address => socket.send(probe, address));
-    }
-
-    function startRound(): void {
-      if (pendingAddresses.length === 0) pendingAddresses = [...addresses];
+    // A probe to an absent host occupies the send buffer until ARP times out, and a whole subnet
+    // of them can block a socket. Each batch therefore has its own.
+    function startBatch(): void {
+      const batch = pendingAddresses.splice(0, BATCH_SIZE);
+      if (batch.length > 0) stopFunctions.push(startProbing(openSocket(handlePacket), batch));
     }
 
     function handlePacket(packet: Uint8Array, source: UdpAddress): void {
@@ -53,10 +65,9 @@ export async function scanAddresses({
 
     function finishScan(): void {
       clearInterval(batchTimer);
-      clearInterval(roundTimer);
       clearTimeout(timeoutTimer);
       signal.removeEventListener('abort', finishScan);
-      socket.close();
+      stopFunctions.forEach(stopProbing => stopProbing());
       resolve(mixers);
     }
   });

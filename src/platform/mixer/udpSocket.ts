@@ -15,7 +15,7 @@ export type OpenUdpSocket = (
 ) => UdpSocket;
 
 /** The part of Node's `dgram.Socket` that react-native-udp also implements. */
-interface DgramSocket {
+export interface DgramSocket {
   on(
     event: 'message',
     listener: (packet: Uint8Array, source: { address: string; port: number }) => void,
@@ -46,24 +46,31 @@ export function createUdpSocketOpener(
 ): OpenUdpSocket {
   return onPacket => {
     const socket = createSocket();
-    let state: 'binding' | 'bound' | 'closed' = 'binding';
+    let bindStatus: 'pending' | 'bound' | 'failed' = 'pending';
+    let isOpen = true;
 
-    socket.on('error', ignoreError);
-    socket.on('listening', () => {
-      if (state === 'binding') state = 'bound';
-    });
+    function finishBind(status: typeof bindStatus): void {
+      if (bindStatus !== 'pending') return;
+      bindStatus = status;
+      if (!isOpen) socket.close();
+    }
+
+    socket.on('error', () => finishBind('failed'));
+    socket.on('listening', () => finishBind('bound'));
     socket.on('message', (packet, { address, port }) => {
-      if (state === 'bound') onPacket(packet, { host: address, port });
+      if (isOpen) onPacket(packet, { host: address, port });
     });
     socket.bind(0, bindHost);
 
     return {
       send(packet, { host, port }) {
-        if (state === 'bound') socket.send(packet, 0, packet.length, port, host, ignoreError);
+        if (!isOpen || bindStatus !== 'bound') return;
+        socket.send(packet, 0, packet.length, port, host, ignoreError);
       },
       close() {
-        if (state !== 'closed') socket.close();
-        state = 'closed';
+        // On Android a close can overtake a pending bind, which leaks the socket and its thread.
+        if (isOpen && bindStatus !== 'pending') socket.close();
+        isOpen = false;
       },
     };
   };
