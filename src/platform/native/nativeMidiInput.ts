@@ -27,6 +27,8 @@ const SUBSCRIBE_TIMEOUT_MS = 35_000;
 const STATUSES_BY_STATE: Partial<Record<`${BleState}`, BluetoothStatus>> = {
   on: 'ready',
   off: 'off',
+  // iOS invalidates every connection in this state.
+  resetting: 'off',
   unauthorized: 'denied',
   unsupported: 'unsupported',
 };

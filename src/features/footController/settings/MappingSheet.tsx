@@ -11,6 +11,7 @@ import {
   Switch,
   useValueWhileOpen,
 } from '../../../components';
+import { spacing } from '../../../theme';
 import { useFootControllerService } from '../contexts';
 import type { FootMapping } from '../service/mappings';
 import { ControlLabel } from './ControlLabel';
@@ -58,14 +59,17 @@ export function MappingSheet({
           </AppText>
         </View>
       )}
-      <ButtonRow>
-        <Button variant="outlined" label={t('footController.remove')} onPress={deleteMapping} />
-        <Button label={t('footController.reassign')} onPress={reassignAction} />
-      </ButtonRow>
+      <View style={styles.actions}>
+        <ButtonRow>
+          <Button variant="outlined" label={t('footController.remove')} onPress={deleteMapping} />
+          <Button label={t('footController.reassign')} onPress={reassignAction} />
+        </ButtonRow>
+      </View>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
   control: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  actions: { marginTop: spacing.xl },
 });

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { Playlist } from '../../../api';
 import { AppText, IconButton } from '../../../components';
@@ -21,24 +21,27 @@ interface LiveHeaderProps {
   session: LiveSession;
   playlist: Playlist;
   pager: PagerState;
+  widthPt: number;
   showsSongTitle: boolean;
   onMinimize: () => void;
 }
 
-// The window width that the warning and the two permanent buttons need.
-const WARNING_HEADER_WIDTH_PT = 270;
+// The widths that the text and the two permanent buttons need.
+const MIN_WIDTH_PT = 220;
+const MIN_WARNING_WIDTH_PT = 270;
+const MIN_PADDED_WIDTH_PT = 360;
 
 /** The header itself becomes the warning banner, so the warning neither moves nor covers the chart. */
 export function LiveHeader({
   session,
   playlist,
   pager,
+  widthPt,
   showsSongTitle,
   onMinimize,
 }: LiveHeaderProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width } = useWindowDimensions();
   const { updateSession } = useLiveService();
   const isLeading = useIsLeading();
   const warning = useEndWarning(session);
@@ -46,19 +49,20 @@ export function LiveHeader({
   const entry = pager.entries[pager.index];
   const hasWarning = warning !== null;
   const color = hasWarning ? 'background' : 'text';
-  const position = t('playlists.pager.position', {
-    position: pager.index + 1,
-    total: pager.entries.length,
-  });
+  const position = `${pager.index + 1}/${pager.entries.length}`;
   const canExtend = hasWarning && isLeading && plannedEnd !== null;
-  // The notes and mixer buttons are shown only where they do not truncate the warning.
-  const optionalButtonCount = hasWarning
-    ? Math.floor((width - WARNING_HEADER_WIDTH_PT) / sizes.touchTarget) - Number(canExtend)
-    : Infinity;
+  const spareWidthPt = widthPt - (hasWarning ? MIN_WARNING_WIDTH_PT : MIN_WIDTH_PT);
+  const optionalButtonCount = Math.floor(spareWidthPt / sizes.touchTarget) - Number(canExtend);
   const message = warning ?? (showsSongTitle ? entry?.song?.title : undefined);
 
   return (
-    <View style={[styles.header, hasWarning && styles.warning]}>
+    <View
+      style={[
+        styles.header,
+        widthPt >= MIN_PADDED_WIDTH_PT && styles.padded,
+        hasWarning && styles.warning,
+      ]}
+    >
       <IconButton
         icon={ChevronDown}
         color={color}
@@ -105,6 +109,7 @@ export function LiveHeader({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 10, paddingVertical: 2 },
+  header: { flexDirection: 'row', alignItems: 'center', paddingVertical: 2 },
+  padded: { paddingHorizontal: 10 },
   warning: { backgroundColor: colors.text },
 }));

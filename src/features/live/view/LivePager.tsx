@@ -44,6 +44,7 @@ export function LivePager({ joined, playlist, onMinimize }: LivePagerProps): Rea
               session={session}
               playlist={playlist}
               pager={pager}
+              widthPt={isSingleRow && isFollower ? width / 2 : width}
               showsSongTitle={isCompact}
               onMinimize={onMinimize}
             />
