@@ -9,12 +9,12 @@ import { layoutStyles, sizes, spacing } from '../../theme';
 import { useUser } from '../auth';
 import { useChartNotes } from '../notes';
 import { ChartPedalActions } from './ChartPedalActions';
-import { ChartSections } from './ChartSections';
-import { MeasuredRow } from './MeasuredRow';
-import { NotesRow } from './NotesRow';
-import { HEADER_ROW_ID } from './scrollAnchor';
-import { findFocusLineIndex, type SectionFocus } from './sectionFocus';
-import { useScrollAnchor } from './useScrollAnchor';
+import { MeasuredRow } from './scroll/MeasuredRow';
+import { HEADER_ROW_ID } from './scroll/scrollAnchor';
+import { useScrollAnchor } from './scroll/useScrollAnchor';
+import { ChartSections } from './sections/ChartSections';
+import { NotesRow } from './sections/NotesRow';
+import { findFocusLineIndex, type SectionFocus } from './sections/sectionFocus';
 
 interface ChartViewProps {
   song: Song;

@@ -6,10 +6,10 @@ import { Screen, ScreenHeader } from '../../components';
 import { DownloadButton } from '../downloads';
 import { NotesButton, NoteSheetsProvider } from '../notes';
 import { ChartHeader } from './ChartHeader';
-import { ChartToolbar } from './ChartToolbar';
 import { ChartView } from './ChartView';
 import { useChartPreferences, useChartPreferencesService } from './contexts';
 import { SongMenu } from './SongMenu';
+import { ChartToolbar } from './toolbar/ChartToolbar';
 import { useChartDisplay } from './useChartDisplay';
 import { useStoredKeySelection } from './useStoredKeySelection';
 

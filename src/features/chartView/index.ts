@@ -3,19 +3,19 @@ export {
   createChartPreferencesService,
 } from './chartPreferencesService';
 export * from './ChartHeader';
-export * from './ChartToolbar';
+export * from './toolbar/ChartToolbar';
 export * from './ChartView';
 export {
   ChartPreferencesContext,
   useChartPreferences,
   useChartPreferencesService,
 } from './contexts';
-export * from './KeyPicker';
+export * from './toolbar/KeyPicker';
 export * from './MissingSongView';
 export * from './SongView';
-export * from './ChartSample';
-export * from './NoteNamesRow';
-export * from './TextSizeRow';
+export * from './lines/ChartSample';
+export * from './toolbar/NoteNamesRow';
+export * from './toolbar/TextSizeRow';
 export * from './useChartDisplay';
 export * from './KeyNotices';
-export { isPlayableSection, type SectionFocus } from './sectionFocus';
+export { isPlayableSection, type SectionFocus } from './sections/sectionFocus';

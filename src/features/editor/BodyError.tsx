@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ErrorText } from '../../components';
 import { sizes, spacing } from '../../theme';
-import type { SongForm } from './songForm';
+import type { SongForm } from './form/songForm';
 
 export function BodyError({ form }: { form: SongForm }): ReactElement | null {
   const { errors } = useFormState({ control: form.control, name: 'body' });

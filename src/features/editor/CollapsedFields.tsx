@@ -8,7 +8,7 @@ import { formatKey } from '../../chart';
 import { AppText, Icon } from '../../components';
 import { createThemedStyles, layoutStyles, opacities, sizes, spacing } from '../../theme';
 import { useUser } from '../auth';
-import type { SongForm } from './songForm';
+import type { SongForm } from './form/songForm';
 
 /** Replaces the title and details above the keyboard, and dismisses it: iOS has no key for that. */
 export function CollapsedFields({ form }: { form: SongForm }): ReactElement {

@@ -11,13 +11,13 @@ import { layoutStyles, sizes, spacing } from '../../theme';
 import { BodyError } from './BodyError';
 import { CollapsedFields } from './CollapsedFields';
 import { useDraftsService } from './contexts';
-import { DetailsRow } from './DetailsRow';
+import { DetailsRow } from './details/DetailsRow';
 import type { EditorTab } from './draftsService';
 import { EditorToolbar } from './EditorToolbar';
+import type { SongForm } from './form/songForm';
+import type { Conversion } from './form/useConversion';
 import { NotationBanner } from './NotationBanner';
-import type { SongForm } from './songForm';
-import { TextTab } from './TextTab';
-import type { Conversion } from './useConversion';
+import { TextTab } from './textTab/TextTab';
 import { VisualTab } from './VisualTab';
 
 interface EditorFieldsProps {

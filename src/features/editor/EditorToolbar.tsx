@@ -7,9 +7,9 @@ import { View } from 'react-native';
 import { IconButton, SegmentedControl } from '../../components';
 import { createThemedStyles, layoutStyles, sizes, spacing } from '../../theme';
 import { EDITOR_TABS, type EditorTab } from './draftsService';
-import type { SongForm } from './songForm';
-import { useBodyHistory } from './useBodyHistory';
-import type { Conversion } from './useConversion';
+import type { SongForm } from './form/songForm';
+import { useBodyHistory } from './form/useBodyHistory';
+import type { Conversion } from './form/useConversion';
 
 interface EditorToolbarProps {
   form: SongForm;

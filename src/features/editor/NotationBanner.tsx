@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasPlainB, type Notation } from '../../chart';
 import { Banner } from '../../components';
-import type { SongForm } from './songForm';
+import type { SongForm } from './form/songForm';
 
 interface NotationBannerProps {
   form: SongForm;

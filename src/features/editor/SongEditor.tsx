@@ -14,11 +14,11 @@ import {
 } from '../../components';
 import { type SongContent, useSongsService } from '../songs';
 import { DeleteSongButton } from './DeleteSongButton';
-import { DetailsSheet } from './DetailsSheet';
+import { DetailsSheet } from './details/DetailsSheet';
 import { EditorFields } from './EditorFields';
-import { DETAILS_TEXT_FIELDS } from './songForm';
-import { useConversion } from './useConversion';
-import { useSongForm } from './useSongForm';
+import { DETAILS_TEXT_FIELDS } from './form/songForm';
+import { useConversion } from './form/useConversion';
+import { useSongForm } from './form/useSongForm';
 
 interface SongEditorProps {
   /** The song as it was when the editor opened, or null to create one in `bandId`. */

@@ -3,9 +3,9 @@ import { useWatch } from 'react-hook-form';
 
 import { appendSection, hasPlainB } from '../../chart';
 import { VisualEditor } from '../visualEditor';
+import { type SongForm, updateFormValues } from './form/songForm';
+import type { Conversion } from './form/useConversion';
 import { SectionSheet } from './SectionSheet';
-import { type SongForm, updateFormValues } from './songForm';
-import type { Conversion } from './useConversion';
 
 interface VisualTabProps {
   form: SongForm;

@@ -1,6 +1,6 @@
 import type { Song } from '../../api';
 import type { UserStorage } from '../../storage';
-import type { SongFormValues } from './songForm';
+import type { SongFormValues } from './form/songForm';
 
 export const EDITOR_TABS = ['text', 'visual'] as const;
 export type EditorTab = (typeof EDITOR_TABS)[number];

@@ -8,7 +8,7 @@ import { Pressable, View } from 'react-native';
 
 import { AppText, Icon, IconButton } from '../../components';
 import { createThemedStyles, layoutStyles, opacities, sizes, spacing } from '../../theme';
-import { Draggable } from './Draggable';
+import { Draggable } from './drag/Draggable';
 import { useEditor } from './editorController';
 
 interface SectionHeaderProps {

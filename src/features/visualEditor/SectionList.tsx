@@ -6,7 +6,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { SectionRange } from '../../chart';
 import { AppText, Button } from '../../components';
 import { layoutStyles, spacing } from '../../theme';
-import { DragOverlay } from './DragOverlay';
+import { DragOverlay } from './drag/DragOverlay';
 import { useEditor } from './editorController';
 import { SectionView } from './SectionView';
 

@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { parseDirective, type SectionRange } from '../../chart';
 import { TextButton } from '../../components';
 import { layoutStyles, spacing } from '../../theme';
-import { DirectiveLine } from './DirectiveLine';
 import { createViewRef } from './drag/layoutRegistry';
 import { useEditor } from './editorController';
-import { LyricLine } from './LyricLine';
+import { DirectiveLine } from './lines/DirectiveLine';
+import { LyricLine } from './lines/LyricLine';
 import { SectionHeader } from './SectionHeader';
 
 interface SectionViewProps extends SectionRange {

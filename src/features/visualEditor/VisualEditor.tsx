@@ -7,10 +7,10 @@ import { detectLyricsLanguage, getSectionRanges, type Notation } from '../../cha
 import { Button, EmptyState } from '../../components';
 import { useLanguage } from '../../i18n';
 import { useUser } from '../auth';
-import { ChordPalette } from './ChordPalette';
 import { EditorContext } from './editorController';
-import { EditorSheets } from './EditorSheets';
+import { ChordPalette } from './palette/ChordPalette';
 import { SectionList } from './SectionList';
+import { EditorSheets } from './sheets/EditorSheets';
 import { useEditorController } from './useEditorController';
 
 interface VisualEditorProps {

@@ -1,2 +1,2 @@
-export * from './PaletteButton';
+export * from './palette/PaletteButton';
 export * from './VisualEditor';

@@ -1,0 +1,69 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { type Chart, createDisplayChart, type DisplayOptions } from '../../../chart';
+import { durationsMs, useColors } from '../../../theme';
+import type { ChartNotes } from '../../notes';
+import { createChartStyles } from '../lines/chartStyles';
+import type { SetRowHeight } from '../scroll/scrollController';
+import { ChartSectionView } from './ChartSectionView';
+import { isPlayableSection } from './sectionFocus';
+import { useDebouncedValue } from './useDebouncedValue';
+import { type ChartViewport, getVisibleLineRange } from './visibleLines';
+
+interface ChartSectionsProps {
+  chart: Chart;
+  options: DisplayOptions;
+  notes: ChartNotes;
+  textSize: number;
+  viewport: ChartViewport;
+  setRowHeight: SetRowHeight;
+  activeSectionId: string | null;
+  onSectionPress?: (sectionId: string) => void;
+}
+
+// Leaves the frames of the song icon's rotation, and of a quick next tap, to the visible sections.
+const OFFSCREEN_DELAY_MS = durationsMs.long;
+
+/** Updates the visible sections first, so a key tap is painted as fast in a long song. */
+export function ChartSections({
+  chart,
+  options,
+  notes,
+  textSize,
+  viewport,
+  setRowHeight,
+  activeSectionId,
+  onSectionPress,
+}: ChartSectionsProps): ReactElement[] {
+  const colors = useColors();
+  const styles = useMemo(() => createChartStyles(textSize, colors), [textSize, colors]);
+  const activeStyles = useMemo(
+    () => createChartStyles(textSize, { ...colors, background: colors.accentSurface }),
+    [textSize, colors],
+  );
+  const current = useMemo(
+    () => ({ ...createDisplayChart(chart, options), chart, styles, notation: options.notation }),
+    [chart, options, styles],
+  );
+  const delayed = useDebouncedValue(current, OFFSCREEN_DELAY_MS);
+  const range = getVisibleLineRange(current, viewport);
+
+  return current.sections.map((section, index) => {
+    const isVisible =
+      section.lineEnd > range.firstLineIndex && section.lineStart <= range.lastLineIndex;
+    const source = isVisible || delayed.chart !== chart ? current : delayed;
+    const isActive = section.id === activeSectionId;
+    return (
+      <ChartSectionView
+        key={section.id}
+        section={source.sections[index] ?? section}
+        styles={isActive ? activeStyles : source.styles}
+        notation={source.notation}
+        notes={notes}
+        isActive={isActive}
+        onPress={isPlayableSection(section) ? onSectionPress : undefined}
+        setRowHeight={setRowHeight}
+      />
+    );
+  });
+}

@@ -1,0 +1,31 @@
+import type { DisplayChart } from '../../../../chart';
+import { getLineHeightEm } from '../../lines/chartStyles';
+import { getVisibleLineRange } from '../visibleLines';
+
+const LINE_COUNT = 30;
+const FONT_SIZE_PT = 20;
+const VIEWPORT = {
+  fontSizePt: FONT_SIZE_PT,
+  heightPt: getLineHeightEm(false) * FONT_SIZE_PT * 9.5,
+};
+
+const lines = Array.from({ length: LINE_COUNT }, (_line, lineIndex) => ({
+  type: 'lyrics' as const,
+  lineIndex,
+  segments: [{ label: [], text: 'la' }],
+}));
+const chart: DisplayChart = {
+  sections: [{ id: 'section-1', name: '', lineStart: 0, lineEnd: LINE_COUNT, lines }],
+};
+
+it('covers a full viewport below the top line', () => {
+  const range = getVisibleLineRange(chart, { ...VIEWPORT, topLineIndex: 5 });
+
+  expect(range).toEqual({ firstLineIndex: 5, lastLineIndex: 15 });
+});
+
+it('includes earlier lines when the top line is near the end', () => {
+  const range = getVisibleLineRange(chart, { ...VIEWPORT, topLineIndex: 27 });
+
+  expect(range).toEqual({ firstLineIndex: 19, lastLineIndex: Infinity });
+});

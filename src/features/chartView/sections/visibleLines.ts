@@ -1,0 +1,54 @@
+import type { DisplayChart, DisplayLine, DisplaySection } from '../../../chart';
+import { getLineHeightEm } from '../lines/chartStyles';
+import { MIN_HEADING_HEIGHT_PT } from './SectionHeading';
+
+export interface LineRange {
+  firstLineIndex: number;
+  lastLineIndex: number;
+}
+
+export interface ChartViewport {
+  topLineIndex: number;
+  heightPt: number;
+  /** The lyrics' size after the system font scale. */
+  fontSizePt: number;
+}
+
+interface Row {
+  lineIndex: number;
+  minHeightPt: number;
+}
+
+function getMinHeightEm(line: DisplayLine): number {
+  if (line.type !== 'lyrics') return 0;
+  return getLineHeightEm(line.segments.some(segment => segment.label.length > 0));
+}
+
+function listRows({ name, lineStart, lines }: DisplaySection, fontSizePt: number): Row[] {
+  const rows = lines.map(line => ({
+    lineIndex: line.lineIndex,
+    minHeightPt: getMinHeightEm(line) * fontSizePt,
+  }));
+  if (name === '') return rows;
+  return [{ lineIndex: lineStart, minHeightPt: MIN_HEADING_HEIGHT_PT }, ...rows];
+}
+
+/** The lines that can be visible, assuming that no line wraps. */
+export function getVisibleLineRange(
+  chart: DisplayChart,
+  { topLineIndex, heightPt, fontSizePt }: ChartViewport,
+): LineRange {
+  const rows = chart.sections.flatMap(section => listRows(section, fontSizePt));
+  // The top line may be almost scrolled out, so its height is not counted.
+  let remainingPt = heightPt;
+  for (const row of rows.filter(({ lineIndex }) => lineIndex > topLineIndex)) {
+    remainingPt -= row.minHeightPt;
+    if (remainingPt <= 0) return { firstLineIndex: topLineIndex, lastLineIndex: row.lineIndex };
+  }
+  // Near the end, a focused line cannot reach the top, and earlier lines fill the viewport.
+  for (const row of rows.filter(({ lineIndex }) => lineIndex < topLineIndex).reverse()) {
+    remainingPt -= row.minHeightPt;
+    if (remainingPt <= 0) return { firstLineIndex: row.lineIndex, lastLineIndex: Infinity };
+  }
+  return { firstLineIndex: 0, lastLineIndex: Infinity };
+}

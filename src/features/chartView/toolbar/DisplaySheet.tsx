@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { formatKey } from '../../../chart';
+import {
+  AppText,
+  BottomSheet,
+  Button,
+  SettingsChoiceRow,
+  SettingsRow,
+  type SheetProps,
+} from '../../../components';
+import { spacing } from '../../../theme';
+import type { ChartDisplay } from '../useChartDisplay';
+import { CapoControl } from './CapoControl';
+import { NoteNamesRow } from './NoteNamesRow';
+import { TextSizeRow } from './TextSizeRow';
+
+interface DisplaySheetProps extends SheetProps {
+  display: ChartDisplay;
+}
+
+const MODES = ['chords', 'numbers', 'lyrics'] as const;
+const SPELLINGS = ['byKey', 'sharps', 'flats'] as const;
+
+export function DisplaySheet({ display, isOpen, onClose }: DisplaySheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { displayKey, writtenKey, mode, notation, spelling } = display.options;
+  const defaultKey = display.bandKey ?? writtenKey;
+  const resetLabelKey = display.bandKey ? 'chartView.resetToBandKey' : 'chartView.resetKey';
+  return (
+    <BottomSheet isOpen={isOpen} onClose={onClose} title={t('chartView.display')}>
+      <TextSizeRow />
+      <SettingsChoiceRow
+        label={t('chartView.show')}
+        options={MODES.map(value => ({ value, label: t(`chartView.modes.${value}`) }))}
+        value={mode}
+        onChange={display.setMode}
+      />
+      <NoteNamesRow />
+      <View style={styles.songSettings}>
+        <SettingsChoiceRow
+          label={t('chartView.spelling')}
+          options={SPELLINGS.map(value => ({ value, label: t(`chartView.spellings.${value}`) }))}
+          value={spelling}
+          onChange={display.setSpelling}
+        />
+        <SettingsRow label={t('chartView.capo')}>
+          <CapoControl display={display} />
+        </SettingsRow>
+      </View>
+      <Button
+        variant="outlined"
+        label={t(resetLabelKey, { key: formatKey(defaultKey, notation) })}
+        isDisabled={displayKey === defaultKey}
+        onPress={() => display.selectKey(defaultKey)}
+      />
+      <AppText variant="caption" color="textSecondary" align="center" style={styles.note}>
+        {t('chartView.privateNote')}
+      </AppText>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  songSettings: { marginVertical: spacing.lg },
+  note: { marginTop: spacing.md },
+});
