@@ -36,7 +36,7 @@ function findDroppedEdits(
     ...entities,
     ...unappliedEdits.filter(edit => !edit.isDeletion).map(edit => edit.entity),
     ...queues.flatMap(queue => queue.conflicts).flatMap(notice => notice.overwritten ?? []),
-  ];
+  ] as BandEntity[];
   const retainedNames = retainedVersions.map(getEntityName);
   const replacedNames = savedEdits.map(edit => edit.baseName);
   const isDeletionDropped = (entityId: string) =>

@@ -1,7 +1,7 @@
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { translateError } from '../i18n';
+import { logUnexpectedError, translateError } from '../i18n';
 
 export interface AsyncAction<Arguments extends unknown[]> {
   /** Never rejects. Ignored while an earlier call is pending. */
@@ -32,6 +32,7 @@ export function useAsyncAction<Arguments extends unknown[]>(
     try {
       await action(...actionArguments);
     } catch (actionError) {
+      logUnexpectedError(actionError);
       setError(actionError);
     } finally {
       isPendingRef.current = false;

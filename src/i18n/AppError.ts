@@ -14,6 +14,13 @@ export class AppError extends Error {
   }
 }
 
+/** Anything but an AppError is a defect, which the generic message alone would hide. */
+export function logUnexpectedError(error: unknown): void {
+  if (!(error instanceof AppError)) {
+    console.error(error);
+  }
+}
+
 export function translateErrorCode(t: TFunction, code: AppErrorCode): string {
   // A newer server may send a code that this release has no translation for.
   return t([`errors.${code}`, 'errors.unknown']);

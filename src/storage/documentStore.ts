@@ -3,7 +3,7 @@ import type { FileSystem } from '../platform';
 import { createTaskQueue } from '../utils/taskQueue';
 import { readNewestJson, writeNextJson } from './jsonFiles';
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** Named JSON documents under one directory. A name may contain slashes. */
 export interface DocumentStore {

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { isConnectionError } from '../api';
+import { logUnexpectedError } from '../i18n';
 import { coalesceCalls } from '../utils/taskQueue';
 
 export interface SyncStatus {
@@ -41,6 +42,7 @@ export function createSyncScheduler(steps: readonly SyncStep[]): SyncScheduler {
         if (isConnectionError(error)) {
           return error;
         }
+        logUnexpectedError(error);
         firstError ??= error;
       }
     }
