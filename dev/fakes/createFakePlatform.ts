@@ -44,6 +44,7 @@ export function createFakePlatform(overrides: Partial<FakePlatform> = {}): FakeP
     networkStatus: createFakeNetworkStatus(),
     notificationScheduler: createFakeNotificationScheduler(),
     shareSheet: createFakeShareSheet(),
+    systemAppearance: { setTheme: () => undefined },
     tokenStore: createFakeTokenStore(),
     wakeLock: createFakeWakeLock(),
     ...overrides,

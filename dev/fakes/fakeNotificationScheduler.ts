@@ -9,6 +9,7 @@ export function createFakeNotificationScheduler(): FakeNotificationScheduler {
   const notificationsById = new Map<string, ScheduledNotification>();
 
   return {
+    requestAccess: () => Promise.resolve(),
     async schedule(notification) {
       notificationsById.set(notification.id, notification);
     },

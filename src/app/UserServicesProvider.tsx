@@ -14,6 +14,7 @@ import { LiveContext } from '../features/live';
 import { MetronomeContext } from '../features/metronome';
 import { MixerContext } from '../features/mixer';
 import { NotesContext } from '../features/notes';
+import { PlaylistDraftsContext } from '../features/playlistEditor';
 import { PlaylistsContext } from '../features/playlists';
 import { SongsContext } from '../features/songs';
 import { SyncContext } from '../features/syncStatus';
@@ -43,6 +44,7 @@ export function UserServicesProvider({
     bindContext(LiveContext, services.live),
     bindContext(MembersContext, services.members),
     bindContext(NotesContext, services.notes),
+    bindContext(PlaylistDraftsContext, services.playlistDrafts),
     bindContext(PlaylistsContext, services.playlists),
     bindContext(SongsContext, services.songs),
     bindContext(SyncContext, services.sync),

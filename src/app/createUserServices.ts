@@ -14,6 +14,10 @@ import { createDraftsService, type DraftsService } from '../features/editor';
 import { createFoldersService, type FoldersService } from '../features/library';
 import { createLiveService, type LiveService } from '../features/live';
 import { createNotesService, type NotesService } from '../features/notes';
+import {
+  createPlaylistDraftsService,
+  type PlaylistDraftsService,
+} from '../features/playlistEditor';
 import { createPlaylistsService, type PlaylistsService } from '../features/playlists';
 import { createSongsService, type SongsService } from '../features/songs';
 import type { SyncService } from '../features/syncStatus';
@@ -35,6 +39,7 @@ export interface UserServices {
   live: LiveService;
   members: MembersService;
   notes: NotesService;
+  playlistDrafts: PlaylistDraftsService;
   playlists: PlaylistsService;
   songs: SongsService;
   stageTools: StageTools;
@@ -63,19 +68,21 @@ export async function createUserServices({
   // A response that arrives after the stop finds the storage closed, which is not a failure.
   const reportError = (error: unknown): void => (isStopped ? undefined : onError(error));
   const storage = createUserStorage({ fileSystem, userId, onWriteError: reportError });
-  const [profile, bands, content, chartPreferences, drafts, stageTools] = await Promise.all([
-    createProfileService(api, storage),
-    createBandsService(api, storage),
-    loadSyncedContent(api, storage),
-    createChartPreferencesService(storage),
-    createDraftsService(storage),
-    createStageTools(platform, storage, t),
-  ]);
+  const [profile, bands, content, chartPreferences, drafts, playlistDrafts, stageTools] =
+    await Promise.all([
+      createProfileService(api, storage),
+      createBandsService(api, storage),
+      loadSyncedContent(api, storage),
+      createChartPreferencesService(storage),
+      createDraftsService(storage),
+      createPlaylistDraftsService(storage),
+      createStageTools(platform, storage, t),
+    ]);
   const { collections, replicas, queue } = content;
   const downloads = await createDownloadsService(storage.documents, content, reportError);
 
   const scheduler = createSyncScheduler(
-    createSyncSteps({ api, content, bands, downloads, drafts, profile }),
+    createSyncSteps({ api, content, bands, downloads, drafts, playlistDrafts, profile }),
   );
   const playlists = createPlaylistsService({
     collection: collections.playlists,
@@ -135,6 +142,7 @@ export async function createUserServices({
     live,
     members: createMembersService(api, bands, userId),
     notes: createNotesService(collections.notes, userId),
+    playlistDrafts,
     playlists,
     songs,
     stageTools,

@@ -3,6 +3,7 @@ import type { ProfileService } from '../features/auth';
 import { type BandsService, getActiveBand } from '../features/bands';
 import type { DownloadsService } from '../features/downloads';
 import type { DraftsService } from '../features/editor';
+import type { PlaylistDraftsService } from '../features/playlistEditor';
 import { pushEdits, type SyncedContent, type SyncStep } from '../sync';
 
 interface SyncStepsOptions {
@@ -11,6 +12,7 @@ interface SyncStepsOptions {
   bands: BandsService;
   downloads: DownloadsService;
   drafts: DraftsService;
+  playlistDrafts: PlaylistDraftsService;
   profile: ProfileService;
 }
 
@@ -21,6 +23,7 @@ export function createSyncSteps({
   bands,
   downloads,
   drafts,
+  playlistDrafts,
   profile,
 }: SyncStepsOptions): SyncStep[] {
   // Songs come first, so that a playlist does not show a new song as deleted.
@@ -46,7 +49,7 @@ export function createSyncSteps({
   async function pullBandContent(): Promise<void> {
     await bands.refreshBands();
     const currentBands = getBandsActiveFirst();
-    for (const contentOwner of [...bandReplicas, queue, drafts]) {
+    for (const contentOwner of [...bandReplicas, queue, drafts, playlistDrafts]) {
       await contentOwner.retainBands(currentBands.map(band => band.id));
     }
     for (const band of currentBands) {

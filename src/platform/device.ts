@@ -10,6 +10,11 @@ export interface AppLifecycle {
   subscribe(listener: (isForeground: boolean) => void): Unsubscribe;
 }
 
+export interface SystemAppearance {
+  /** Sets the theme of what the system draws for the app, such as scroll bars and text menus. */
+  setTheme(theme: 'light' | 'dark' | 'system'): void;
+}
+
 export interface WakeLock {
   /** Keeps the screen on until every holder has called the returned function. */
   acquire(): () => void;

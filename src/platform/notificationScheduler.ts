@@ -10,7 +10,9 @@ export interface ScheduledNotification {
 
 /** Silent local notifications. Calls take effect in call order. */
 export interface NotificationScheduler {
-  /** Replaces the notification with the same id. Asks for permission, and does nothing without it. */
+  /** May show the system's prompt, so call it only from a user's action. Never rejects. */
+  requestAccess(): Promise<void>;
+  /** Replaces the notification with the same id. Does nothing without the permission. */
   schedule(notification: ScheduledNotification): Promise<void>;
   /** Removes the notification, whether it is pending or shown. */
   cancel(id: string): Promise<void>;

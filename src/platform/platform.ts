@@ -1,5 +1,12 @@
 import type { AudioEngine } from './audio';
-import type { AppLifecycle, Haptics, NetworkStatus, ShareSheet, WakeLock } from './device';
+import type {
+  AppLifecycle,
+  Haptics,
+  NetworkStatus,
+  ShareSheet,
+  SystemAppearance,
+  WakeLock,
+} from './device';
 import type { FileSystem } from './fileSystem';
 import type { LocalNetwork } from './localNetwork';
 import type { MidiInput } from './midi';
@@ -23,6 +30,7 @@ export interface Platform {
   networkStatus: NetworkStatus;
   notificationScheduler: NotificationScheduler;
   shareSheet: ShareSheet;
+  systemAppearance: SystemAppearance;
   tokenStore: TokenStore;
   wakeLock: WakeLock;
 }

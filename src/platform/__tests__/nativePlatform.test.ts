@@ -1,13 +1,13 @@
 import NetInfo from '@react-native-community/netinfo';
 import { deactivateKeepAwake } from '@sayem314/react-native-keep-awake';
-import { AppState } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 import { trigger } from 'react-native-haptic-feedback';
 import Share from 'react-native-share';
 
 import { createNativePlatform } from '../native';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
-jest.mock('@notifee/react-native', () => ({ onBackgroundEvent: jest.fn() }));
+jest.mock('@notifee/react-native', () => jest.requireActual('@notifee/react-native/jest-mock'));
 jest.mock('@react-native-community/netinfo', () => ({
   addEventListener: jest.fn(),
   configure: jest.fn(),
@@ -54,15 +54,32 @@ it.each([
   expect(listener.mock.calls.flat()).toEqual(expectedValues);
 });
 
-it('appLifecycle reports the inactive and background states of iOS as one change', () => {
+it.each([
+  [
+    ['inactive', 'background', 'active'],
+    [false, true],
+  ],
+  [['inactive', 'active'], []],
+])('appLifecycle reports the states %j as %j', (statuses, expectedValues) => {
   AppState.currentState = 'active';
   const listener = jest.fn();
   createNativePlatform().appLifecycle.subscribe(listener);
 
   const emitStatus = jest.mocked(AppState.addEventListener).mock.lastCall[1];
-  ['inactive', 'background', 'active'].forEach(emitStatus);
+  statuses.forEach(emitStatus);
 
-  expect(listener.mock.calls.flat()).toEqual([false, true]);
+  expect(listener.mock.calls.flat()).toEqual(expectedValues);
+});
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('systemAppearance sets the theme %s as the color scheme %s', (theme, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  createNativePlatform().systemAppearance.setTheme(theme);
+
+  expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
 });
 
 it('haptics maps an effect to a feedback type', () => {

@@ -17,7 +17,7 @@ function setPermissions({
   authorizationStatus = AuthorizationStatus.AUTHORIZED,
   alarm = AndroidNotificationSetting.ENABLED,
 } = {}) {
-  notifee.requestPermission.mockResolvedValue({ authorizationStatus, android: { alarm } });
+  notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus, android: { alarm } });
 }
 
 beforeEach(() => {
@@ -58,8 +58,18 @@ it('shows a notification with a past timestamp at once', async () => {
   expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
 });
 
-it('schedules nothing without permission', async () => {
-  setPermissions({ authorizationStatus: AuthorizationStatus.DENIED });
+it('prompts for the permission in requestAccess only', async () => {
+  const scheduler = createNativeNotificationScheduler();
+
+  await scheduler.schedule(NOTIFICATION);
+  expect(notifee.requestPermission).not.toHaveBeenCalled();
+
+  await scheduler.requestAccess();
+  expect(notifee.requestPermission).toHaveBeenCalledTimes(1);
+});
+
+it.each(['DENIED', 'NOT_DETERMINED'])('schedules nothing with the status %s', async status => {
+  setPermissions({ authorizationStatus: AuthorizationStatus[status] });
 
   await createNativeNotificationScheduler().schedule(NOTIFICATION);
 

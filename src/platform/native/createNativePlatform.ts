@@ -9,6 +9,7 @@ import { createNativeMixerClient } from './nativeMixerClient';
 import { createNativeNetworkStatus } from './nativeNetworkStatus';
 import { createNativeNotificationScheduler } from './nativeNotificationScheduler';
 import { createNativeShareSheet } from './nativeShareSheet';
+import { createNativeSystemAppearance } from './nativeSystemAppearance';
 import { createNativeTokenStore } from './nativeTokenStore';
 import { createNativeWakeLock } from './nativeWakeLock';
 
@@ -30,6 +31,7 @@ export function createNativePlatform(): Platform {
     networkStatus: createNativeNetworkStatus(),
     notificationScheduler: createNativeNotificationScheduler(),
     shareSheet: createNativeShareSheet(),
+    systemAppearance: createNativeSystemAppearance(),
     tokenStore: createNativeTokenStore(),
     wakeLock: createNativeWakeLock(),
   };

@@ -5,11 +5,11 @@ import type { AppLifecycle } from '../device';
 export function createNativeAppLifecycle(): AppLifecycle {
   return {
     subscribe(listener) {
-      let wasForeground = AppState.currentState === 'active';
+      let wasForeground = AppState.currentState !== 'background';
 
       const subscription = AppState.addEventListener('change', status => {
-        // "inactive" counts as background, because iOS can end the app from the app switcher.
-        const isForeground = status === 'active';
+        // iOS reports "inactive" under Control Center, which must not stop the metronome.
+        const isForeground = status !== 'background';
         if (isForeground === wasForeground) return;
         wasForeground = isForeground;
         listener(isForeground);

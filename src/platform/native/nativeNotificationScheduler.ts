@@ -14,6 +14,7 @@ import type { NotificationScheduler, ScheduledNotification } from '../notificati
 const CHANNEL_ID = 'live-session';
 // Notifee throws if the timestamp has passed by the time that it validates the trigger.
 const MIN_TRIGGER_DELAY_MS = 1_000;
+const GRANTED_STATUSES = [AuthorizationStatus.AUTHORIZED, AuthorizationStatus.PROVISIONAL];
 
 /** Without the alarm permission Android never schedules an exact alarm. */
 function getAlarmType({ android }: NotificationSettings): AlarmType {
@@ -22,13 +23,18 @@ function getAlarmType({ android }: NotificationSettings): AlarmType {
     : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
 }
 
+async function requestPermission(): Promise<void> {
+  // A failure has the same effect as a refusal, which `scheduleNotification` detects.
+  await notifee.requestPermission({ badge: false, sound: false }).catch(() => undefined);
+}
+
 async function scheduleNotification({
   channelName,
   timestampMs,
   ...fields
 }: ScheduledNotification): Promise<void> {
-  const settings = await notifee.requestPermission({ badge: false, sound: false });
-  if (settings.authorizationStatus === AuthorizationStatus.DENIED) return;
+  const settings = await notifee.getNotificationSettings();
+  if (!GRANTED_STATUSES.includes(settings.authorizationStatus)) return;
 
   await notifee.cancelNotification(fields.id);
   // LOW is the highest importance that makes no sound.
@@ -74,6 +80,7 @@ export function createNativeNotificationScheduler(): NotificationScheduler {
   notifee.onBackgroundEvent(() => Promise.resolve());
 
   return {
+    requestAccess: () => enqueueTask(requestPermission),
     schedule: notification => enqueueTask(() => scheduleNotification(notification)),
     cancel: id => enqueueTask(() => notifee.cancelNotification(id)),
   };
