@@ -3,7 +3,14 @@ import type { Page } from '@playwright/test';
 
 const MIN_TOUCH_TARGET_PT = 44;
 const CONTROL_ROLES = ['button', 'checkbox', 'radio', 'slider', 'switch', 'tab'];
-const CONTROL_SELECTOR = ['button', 'input', 'textarea', ...CONTROL_ROLES.map(role => `[role=${role}]`)].join();
+const CONTROL_SELECTOR = [
+  'button',
+  'input',
+  'textarea',
+  ...CONTROL_ROLES.map(role => `[role=${role}]`),
+].join();
+// WCAG exempts a target that is part of a line of text.
+const INLINE_TARGET_SELECTOR = '[data-testid=syllableCell]';
 // These rules concern keyboard focus in a browser. A phone has no Tab order.
 const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus'];
 
@@ -15,12 +22,15 @@ async function findSeriousViolations(page: Page): Promise<string[]> {
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '')}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.map(node => `${id}: ${node.html.replace(/ (class|style)="[^"]*"/g, '')}`),
+    );
 }
 
 async function findSmallTouchTargets(page: Page): Promise<string[]> {
   const targets = await page
     .locator(CONTROL_SELECTOR)
+    .and(page.locator(`:not(${INLINE_TARGET_SELECTOR})`))
     .filter({ visible: true })
     .evaluateAll((elements: HTMLElement[]) =>
       elements.map(element => ({

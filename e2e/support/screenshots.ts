@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -69,4 +69,4 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   expect.soft(await findAccessibilityProblems(page), `accessibility of ${name}`).toEqual([]);
 }
 
-export { expect } from '@playwright/test';
+export { expect };

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { type ColorName, sizes, useColors } from '../theme';
@@ -13,7 +13,7 @@ interface IconProps {
 }
 
 /** A decorative icon. The control that holds it carries the accessibility label. */
-export function Icon({
+export const Icon = memo(function Icon({
   source: Source,
   color = 'text',
   size = sizes.icon,
@@ -24,4 +24,4 @@ export function Icon({
       <Source color={colors[color]} size={size} strokeWidth={1.5} />
     </View>
   );
-}
+});

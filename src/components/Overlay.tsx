@@ -3,6 +3,7 @@ import { Modal, Pressable, StyleSheet, type ViewStyle } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { type SharedValue, useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, layoutStyles, timings } from '../theme';
 import { createOverlayQueue, OverlayQueueContext, useOverlayPresence } from './useOverlayPresence';
@@ -29,6 +30,7 @@ export function Overlay({
   children,
 }: OverlayProps): ReactElement | null {
   const styles = useStyles();
+  const { left, right } = useSafeAreaInsets();
   const isPresented = useOverlayPresence(isOpen);
   const [childQueue] = useState(createOverlayQueue);
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
@@ -64,7 +66,7 @@ export function Overlay({
         <KeyboardAvoidingView
           behavior="padding"
           pointerEvents="box-none"
-          style={[layoutStyles.fill, { justifyContent }]}
+          style={[layoutStyles.fill, { justifyContent, paddingLeft: left, paddingRight: right }]}
         >
           <OverlayQueueContext value={childQueue}>{children}</OverlayQueueContext>
         </KeyboardAvoidingView>

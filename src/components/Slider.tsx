@@ -54,12 +54,12 @@ export function Slider({
 
   const gesture = useCompetingGestures(
     usePanGesture({
-      runOnJS: true,
+      disableReanimated: true,
       activeOffsetX: [-4, 4],
       failOffsetY: [-12, 12],
       onUpdate: moveThumb,
     }),
-    useTapGesture({ runOnJS: true, maxDistance: 8, onActivate: moveThumb }),
+    useTapGesture({ disableReanimated: true, maxDistance: 8, onActivate: moveThumb }),
   );
 
   return (

@@ -36,6 +36,7 @@ interface Page<Item> {
   items: Item[];
   deletedIds: string[];
   revision: number;
+  minRevision: number;
   hasMore: boolean;
 }
 
@@ -109,6 +110,13 @@ export function createBandReplica<Type extends BandEntityType>(
     });
     page.items.forEach(item => setItem(partition, item.id, item));
     page.deletedIds.forEach(id => setItem(partition, id, null));
+    if (!page.hasMore) {
+      // The server has no tombstone for an item that it lost in a restore from backup.
+      const lostItems = [...partition.items.values()].filter(
+        item => item.revision < page.minRevision,
+      );
+      lostItems.forEach(item => setItem(partition, item.id, null));
+    }
     partition.revision = page.revision;
     partition.isLoaded = true;
     return page;

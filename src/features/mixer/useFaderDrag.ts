@@ -51,7 +51,8 @@ export function useFaderDrag({
 
   const gesture = usePanGesture({
     enabled: level !== null,
-    runOnJS: true,
+    // With runOnJS the callbacks are still copied to the UI runtime, which freezes dragRef.
+    disableReanimated: true,
     maxPointers: 1,
     activeOffsetX: [-10, 10],
     failOffsetY: [-8, 8],

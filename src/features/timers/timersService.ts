@@ -74,6 +74,9 @@ export async function createTimersService(
       return resetTimer(name);
     }
     const startedAtMs = state[name].startedAtMs === null ? nowMs : null;
+    if (name === 'countdown' && startedAtMs !== null) {
+      void notificationScheduler.requestAccess();
+    }
     store.setState({ [name]: { elapsedMs: getElapsedMs(state[name], nowMs), startedAtMs } });
   }
 

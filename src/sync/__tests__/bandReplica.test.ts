@@ -122,3 +122,17 @@ it('stops between pages when asked to pause', async () => {
 
   expect(getIds(replica)).toEqual(['a1']);
 });
+
+it('drops a song that the server lost in a restore from backup', async () => {
+  const replica = createReplica();
+  await replica.pullChanges(BAND_ID, { serverRevision: 2 });
+  pagesByRevision[2] = createPage({
+    items: [{ ...firstSong, revision: 101 }],
+    revision: 101,
+    minRevision: 100,
+  });
+
+  await replica.pullChanges(BAND_ID, { serverRevision: 101 });
+
+  expect(getIds(replica)).toEqual(['a1']);
+});
