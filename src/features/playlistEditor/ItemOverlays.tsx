@@ -2,13 +2,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { limits } from '../../api';
 import { ActionMenu, type MenuAction } from '../../components';
-import { countPlaylistItems } from '../playlists';
 import { SongPickerSheet, useBandSongs, useSong } from '../songs';
 import { ItemKeySheet } from './ItemKeySheet';
 import { createMoveActions } from './moveActions';
 import { addSongs, findItem, removeItem } from './sectionEdits';
+import { getSongLimit } from './songLimit';
 import { createRows } from './sortableRows';
 import type { SectionsEditor } from './useSectionsEditor';
 
@@ -39,10 +38,7 @@ export function ItemOverlays({ bandId, editor }: ItemOverlaysProps): ReactElemen
       <SongPickerSheet
         {...editor.getOverlayProps('songPicker')}
         songs={bandSongs}
-        limit={{
-          count: limits.playlistItemCount - countPlaylistItems(sections),
-          message: t('playlists.editor.tooManySongs', { limit: limits.playlistItemCount }),
-        }}
+        limit={getSongLimit(t, sections)}
         onSubmit={songIds => setSections(addSongs(sections, targetId, songIds))}
       />
       <ActionMenu

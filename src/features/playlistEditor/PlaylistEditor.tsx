@@ -1,3 +1,4 @@
+import FileClock from 'lucide-react-native/icons/file-clock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,52 +22,48 @@ import { ItemOverlays } from './ItemOverlays';
 import { SaveTemplateButton } from './SaveTemplateButton';
 import { SectionOverlays } from './SectionOverlays';
 import { SortableSections } from './SortableSections';
-import { usePlaylistForm } from './usePlaylistForm';
+import { type PlaylistFormOptions, usePlaylistForm } from './usePlaylistForm';
 
-interface PlaylistEditorProps {
-  bandId: string;
-  /** The playlist as it was when the editor opened. Without it, the editor creates one. */
-  playlist?: Playlist;
-  /** The playlist whose name and sections a new playlist starts with. */
-  template?: Playlist;
+interface PlaylistEditorProps extends PlaylistFormOptions {
   onClose: () => void;
   onSaved: (playlist: Playlist) => void;
   onDeleted: () => void;
 }
 
 export function PlaylistEditor({
-  bandId,
-  playlist,
-  template,
   onClose,
   onSaved,
   onDeleted,
+  ...options
 }: PlaylistEditorProps): ReactElement {
   const { t } = useTranslation();
   const playlists = usePlaylistsService();
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
-  const { form, editor, hasChanges, getContent } = usePlaylistForm(playlist, template);
+  const { bandId, playlist } = options;
+  const { form, editor, content, basePlaylist, hasChanges, draftStatus, deleteDraft } =
+    usePlaylistForm(options);
   const discardPrompt = useDiscardPrompt(hasChanges);
-  const isTemplate = playlist?.isTemplate ?? false;
+  const { isTemplate } = content;
   const editLabel = t(
     isTemplate ? 'playlists.editor.editTemplate' : 'playlists.editor.editPlaylist',
   );
 
   function finishEditing(leaveScreen: () => void): void {
+    deleteDraft();
     discardPrompt.disablePrompt();
     leaveScreen();
   }
 
-  async function writePlaylist(content: PlaylistContent): Promise<Playlist> {
-    if (!playlist) return playlists.createPlaylist(bandId, content);
+  async function writePlaylist(validContent: PlaylistContent): Promise<Playlist> {
+    if (!basePlaylist) return playlists.createPlaylist(bandId, validContent);
     // Writing an unchanged playlist could overwrite another member's newer edit.
-    return hasChanges ? playlists.updatePlaylist(playlist, content) : playlist;
+    return hasChanges ? playlists.updatePlaylist(basePlaylist, validContent) : basePlaylist;
   }
 
   const saveAction = useAsyncAction(
     form.handleSubmit(
       async details => {
-        const savedPlaylist = await writePlaylist({ ...getContent(), ...details });
+        const savedPlaylist = await writePlaylist({ ...content, ...details });
         finishEditing(() => onSaved(savedPlaylist));
       },
       () => scrollViewRef.current?.scrollTo({ y: 0 }),
@@ -99,18 +96,25 @@ export function PlaylistEditor({
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.growing}
       >
+        {draftStatus && hasChanges && (
+          <Banner icon={FileClock} message={t(`playlists.editor.draft.${draftStatus}`)} />
+        )}
         <DetailsFields form={form} hasDate={!isTemplate} />
         <View style={styles.growing}>
           <SortableSections editor={editor} scrollViewRef={scrollViewRef} />
         </View>
         <FooterButtons>
           <AddSectionButton editor={editor} />
-          {!isTemplate && <SaveTemplateButton bandId={bandId} getContent={getContent} />}
+          {!isTemplate && <SaveTemplateButton bandId={bandId} content={content} />}
         </FooterButtons>
       </Animated.ScrollView>
       <ItemOverlays bandId={bandId} editor={editor} />
       <SectionOverlays editor={editor} />
-      <DiscardDialog prompt={discardPrompt} message={t('playlists.editor.discardMessage')} />
+      <DiscardDialog
+        prompt={discardPrompt}
+        message={t('playlists.editor.discardMessage')}
+        onConfirm={() => finishEditing(discardPrompt.confirmLeaving)}
+      />
     </Screen>
   );
 }

@@ -8,17 +8,17 @@ import { copySections } from './sectionEdits';
 
 interface SaveTemplateButtonProps {
   bandId: string;
-  getContent: () => PlaylistContent;
+  content: PlaylistContent;
 }
 
-export function SaveTemplateButton({ bandId, getContent }: SaveTemplateButtonProps): ReactElement {
+export function SaveTemplateButton({ bandId, content }: SaveTemplateButtonProps): ReactElement {
   const { t } = useTranslation();
   const playlists = usePlaylistsService();
   const [isOpen, setIsOpen] = useState(false);
   const label = t('playlists.editor.saveAsTemplate');
 
   async function saveTemplate(name: string): Promise<void> {
-    const { date, sections } = getContent();
+    const { date, sections } = content;
     await playlists.createPlaylist(bandId, {
       name,
       date,
@@ -35,7 +35,7 @@ export function SaveTemplateButton({ bandId, getContent }: SaveTemplateButtonPro
         title={label}
         field={{ label: t('playlists.editor.templateName'), selectTextOnFocus: true }}
         schema={createNameSchema(t)}
-        initialText={getContent().name}
+        initialText={content.name}
         submitLabel={t('common.create')}
         onSubmit={saveTemplate}
         isOpen={isOpen}
