@@ -4,7 +4,7 @@ import type { TFunction } from 'i18next';
 import { type Account, type Band, createSong } from './api';
 import { buildSection, clickButton, createPlaylist } from './playlists';
 
-export const SECTION_NAMES = ['Verse 1', 'Verse 2', 'Chorus', 'Bridge', 'Verse 3', 'Outro'];
+const SECTION_NAMES = ['Verse 1', 'Verse 2', 'Chorus', 'Bridge', 'Verse 3', 'Outro'];
 
 const LINES_PER_SECTION = 6;
 

@@ -9,5 +9,5 @@ export {
 } from './liveTransport';
 export { browseLocalSessions, type DiscoveredSession } from './local/discovery';
 export { type HostedSession, hostLocalSession } from './local/hostLocalSession';
-export { type JoinedSession, joinLocalSession } from './local/joinLocalSession';
+export { joinLocalSession } from './local/joinLocalSession';
 export { createSocketTransport } from './socketTransport';

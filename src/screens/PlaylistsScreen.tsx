@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useActiveBand } from '../features/bands';
-import { JoinByAddressButton } from '../features/live';
+import { DiscoveryBanner, JoinByAddressButton } from '../features/live';
 import { SyncBanner } from '../features/pendingChanges';
 import { BandPlaylists } from '../features/playlists';
 import { TabScreenLayout } from './TabScreenLayout';
@@ -18,6 +18,7 @@ export function PlaylistsScreen(): ReactElement {
       action={<JoinByAddressButton onOpenSession={() => navigation.navigate('Live')} />}
     >
       <SyncBanner />
+      <DiscoveryBanner />
       <BandPlaylists
         key={band.id}
         bandId={band.id}

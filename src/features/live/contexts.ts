@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { useRequiredContext } from '../../utils/useRequiredContext';
 import { useUser } from '../auth';
+import { useCanEdit } from '../bands';
 import type { LiveService } from './service/liveService';
 import { isLedBy, type LiveState } from './service/liveState';
 
@@ -18,6 +19,7 @@ export function useLiveState<Value>(selectValue: (state: LiveState) => Value): V
 
 /** Returns whether the user leads the joined session and it has not ended. */
 export function useIsLeading(): boolean {
-  const userId = useUser(user => user.id);
-  return useLiveState(({ joined }) => joined !== null && isLedBy(joined.session, userId));
+  const id = useUser(user => user.id);
+  const canEdit = useCanEdit(useLiveState(({ joined }) => joined?.session.bandId ?? null));
+  return useLiveState(({ joined }) => joined !== null && isLedBy(joined, { id, canEdit }));
 }

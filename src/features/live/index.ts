@@ -1,4 +1,5 @@
 export { LiveContext } from './contexts';
+export * from './join/DiscoveryBanner';
 export * from './join/JoinByAddressButton';
 export * from './join/LiveBanner';
 export * from './service/liveService';

@@ -12,7 +12,7 @@ import { browseLocalSessions } from './discovery';
 import { connectToHost } from './followerConnection';
 import { type LocalPlatform, requireAccess } from './localPlatform';
 
-export interface JoinedSession {
+interface FollowedSession {
   /** Already connected. After a reconnection it emits `content`, then `connect`. */
   transport: LiveTransport;
   /** The state at the handshake. Subscribe, then request `join_session` for the current one. */
@@ -28,7 +28,7 @@ interface JoinOptions {
 }
 
 interface JoinListener {
-  onJoin(joinedSession: JoinedSession): void;
+  onJoin(followedSession: FollowedSession): void;
   onError(error: AppError): void;
 }
 
@@ -88,7 +88,7 @@ function followHost(options: JoinOptions, { onJoin, onError }: JoinListener): vo
 }
 
 /** Rejects with an AppError if the first attempt fails. After it, the transport reconnects. */
-export async function joinLocalSession(options: JoinOptions): Promise<JoinedSession> {
+export async function joinLocalSession(options: JoinOptions): Promise<FollowedSession> {
   await requireAccess(options.platform.localNetwork);
   return new Promise((onJoin, onError) => followHost(options, { onJoin, onError }));
 }

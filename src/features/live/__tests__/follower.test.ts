@@ -151,6 +151,30 @@ it('warns five minutes before the end, also while disconnected', async () => {
   expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
 });
 
+it('warns on the tabs while the session is minimized', async () => {
+  await renderFollower({ plannedEnd: getTimeAfter(3 * MINUTE_MS) });
+
+  await pressButton('Minimize');
+
+  expect(screen.getByText('Ends in 3 min')).toBeOnTheScreen();
+});
+
+it('counts the minutes after the end time', async () => {
+  await renderFollower({ plannedEnd: getTimeAfter(-4 * MINUTE_MS) });
+
+  expect(screen.getByRole('alert')).toHaveTextContent('4 min over');
+});
+
+it('requests the notification permission on joining a session without an end time', async () => {
+  const { liveServer, platform } = await renderLiveApp();
+  const requestAccess = jest.spyOn(platform.notificationScheduler, 'requestAccess');
+  await runAction(() => liveServer.startSession(createSession()));
+
+  await pressButton('Join');
+
+  expect(requestAccess).toHaveBeenCalledTimes(1);
+});
+
 it('schedules, moves and cancels the notification with the end time', async () => {
   const { platform, otherDevice } = await renderFollower();
   const timestampsMs = [];
@@ -205,6 +229,6 @@ it('offers no takeover to a member', async () => {
 
   await runAction(liveServer.allowTakeover);
 
-  expect(screen.getByText('Ján is offline')).toBeOnTheScreen();
+  expect(screen.getByText('No one is leading')).toBeOnTheScreen();
   expect(screen.queryByText('Take over')).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { USER_ID } from '../../../../dev/testing/factories';
-import { pressButton } from '../../../../dev/testing/renderApp';
+import { BAND_ID, createBand, USER_ID } from '../../../../dev/testing/factories';
+import { OFFLINE_ROUTES, pressButton } from '../../../../dev/testing/renderApp';
 import {
   advanceTime,
   createPosition,
@@ -166,4 +166,39 @@ it('adds an unplanned song after the current one', async () => {
 
   const expectedItems = [0, 2, 1].map(index => ({ songId: songs[index]?.id }));
   expect(getPlaylistWrite()).toMatchObject({ sections: [{ items: expectedItems }] });
+});
+
+it('replaces the control bar with an explanation after a demotion', async () => {
+  const { http, liveServer } = await renderLeader();
+  http.routes['GET /bands'] = { body: { items: [createBand({ role: 'member' })] } };
+
+  await runAction(() => liveServer.emit('band_changed', { bandId: BAND_ID }));
+
+  expect(screen.getByText('You’re no longer a leader')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Chorus' })).toBeNull();
+});
+
+it.each([
+  ['refuses', { status: 422, body: { code: 'validation_failed', message: 'invalid songId' } }],
+  ['discards', { body: { item: playlist, conflict: { winner: 'stored', overwritten: null } } }],
+])('tells the leader when the server %s an edit of the playlist', async (_outcome, response) => {
+  const { http } = await renderLeader();
+  http.routes[PLAYLIST_WRITE] = response;
+  await pressButton('Up a semitone');
+
+  await pressButton('Save for band');
+
+  expect(screen.getByText(/Your change to the playlist wasn’t saved/)).toBeOnTheScreen();
+});
+
+it('starts a local session while the internet session of another leader is unreachable', async () => {
+  const { http, liveServer } = await renderLiveApp();
+  Object.assign(http.routes, OFFLINE_ROUTES);
+  await runAction(() => liveServer.startSession(createSession()));
+  await runAction(() => liveServer.setReachable(false));
+  await openStartSheet();
+
+  await pressOverlayButton('Start live session');
+
+  expect(screen.getByTestId('hostAddress')).toBeOnTheScreen();
 });

@@ -4,7 +4,7 @@ import { createFakePlatform } from '../../../../dev/fakes/createFakePlatform';
 import { createFakeLan } from '../../../../dev/fakes/fakeLan';
 import { createFakeLocalNetwork } from '../../../../dev/fakes/fakeLocalNetwork';
 import { createBand } from '../../../../dev/testing/factories';
-import { openTab, pressButton } from '../../../../dev/testing/renderApp';
+import { OFFLINE_ROUTES, openTab, pressButton } from '../../../../dev/testing/renderApp';
 import { hostLocalSession, joinLocalSession } from '../../../realtime';
 import {
   createPosition,
@@ -27,9 +27,15 @@ function createPhones() {
   return { leaderPhone: createPhone(LEADER_ADDRESS), followerPhone: createPhone('192.168.1.21') };
 }
 
-async function joinByAddress(address: string, leaderBand = createBand()) {
+async function renderFollower(leaderBand = createBand()) {
   const { leaderPhone, followerPhone } = createPhones();
-  await renderLiveApp({ platform: followerPhone, role: 'member', songs: [], playlists: [] });
+  const browseServices = jest.spyOn(followerPhone.localNetwork, 'browseServices');
+  const app = await renderLiveApp({
+    platform: followerPhone,
+    role: 'member',
+    songs: [],
+    playlists: [],
+  });
   await runAction(() =>
     hostLocalSession({
       platform: leaderPhone,
@@ -41,6 +47,13 @@ async function joinByAddress(address: string, leaderBand = createBand()) {
     }),
   );
   await openTab('Playlists');
+  return { ...app, browseServices };
+}
+
+async function joinByAddress(address: string, leaderBand = createBand()) {
+  const { browseServices } = await renderFollower(leaderBand);
+  // The network blocks mDNS.
+  browseServices.mockReturnValue(jest.fn());
   await pressButton('Join on local Wi-Fi');
   fireEvent.changeText(screen.getByLabelText('Leader’s address'), address);
   await runAction(() => fireEvent(screen.getByLabelText('Leader’s address'), 'submitEditing'));
@@ -51,6 +64,32 @@ async function startLocalSession() {
   fireEvent.press(screen.getByRole('radio', { name: 'Local Wi-Fi' }));
   await pressOverlayButton('Start live session');
 }
+
+it('does not scan the local network on iOS before the user asks', async () => {
+  const { browseServices } = await renderFollower();
+
+  expect(browseServices).not.toHaveBeenCalled();
+});
+
+it('offers the scan while offline', async () => {
+  const { http, platform } = await renderFollower();
+  Object.assign(http.routes, OFFLINE_ROUTES);
+  await runAction(() => [false, true].forEach(platform.appLifecycle.setForeground));
+
+  await pressButton('Find');
+
+  expect(await screen.findByText('Live session on this Wi-Fi')).toBeOnTheScreen();
+});
+
+it('scans on every start after the user has asked once', async () => {
+  const { platform } = await renderFollower();
+  await pressButton('Join on local Wi-Fi');
+  screen.unmount();
+
+  await renderLiveApp({ platform });
+
+  expect(await screen.findByText('Live session on this Wi-Fi')).toBeOnTheScreen();
+});
 
 it('shows the songs of the leader at a typed address', async () => {
   await joinByAddress(` ${LEADER_ADDRESS} `);

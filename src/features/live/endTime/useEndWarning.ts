@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LiveSession } from '../../../realtime';
@@ -6,17 +6,22 @@ import { countRemainingMinutes, WARNING_MINUTES } from './plannedEnd';
 
 const CLOCK_INTERVAL_MS = 1000;
 
-function subscribeToClock(listener: () => void): () => void {
-  const timer = setInterval(listener, CLOCK_INTERVAL_MS);
-  return () => clearInterval(timer);
-}
-
 /** Returns the warning's text, or null. It reads the device's clock, so it needs no connection. */
-export function useEndWarning({ plannedEnd, state }: LiveSession): string | null {
+export function useEndWarning(session: LiveSession | undefined): string | null {
   const { t } = useTranslation();
+  const plannedEnd = session?.state === 'live' ? session.plannedEnd : null;
+  const subscribeToClock = useCallback(
+    (listener: () => void) => {
+      const timer = plannedEnd === null ? undefined : setInterval(listener, CLOCK_INTERVAL_MS);
+      return () => clearInterval(timer);
+    },
+    [plannedEnd],
+  );
   const minutes = useSyncExternalStore(subscribeToClock, () =>
     plannedEnd === null ? Infinity : countRemainingMinutes(plannedEnd, Date.now()),
   );
-  if (state !== 'live' || minutes > WARNING_MINUTES) return null;
-  return minutes > 0 ? t('live.warning', { minutes }) : t('live.endTime.passed');
+
+  if (minutes > WARNING_MINUTES) return null;
+  if (minutes > 0) return t('live.warning', { minutes });
+  return minutes < 0 ? t('live.overrun', { minutes: -minutes }) : t('live.endTime.passed');
 }

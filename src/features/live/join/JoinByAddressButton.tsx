@@ -1,5 +1,5 @@
 import Wifi from 'lucide-react-native/icons/wifi';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { IconButton, TextPromptSheet } from '../../../components';
 import { fonts, spacing } from '../../../theme';
 import { useActiveBand } from '../../bands';
-import { useIsLeading, useLiveService } from '../contexts';
+import { useIsLeading, useLiveService, useLiveState } from '../contexts';
 
 /** Joins a local session on a network that blocks mDNS. */
 export function JoinByAddressButton({
@@ -16,17 +16,29 @@ export function JoinByAddressButton({
   onOpenSession: () => void;
 }): ReactElement | null {
   const { t } = useTranslation();
-  const { joinLocalSession } = useLiveService();
+  const { enableDiscovery, joinLocalSession } = useLiveService();
   const band = useActiveBand();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const hasLocalSession = useLiveState(state => state.localSessions.length > 0);
+
+  // The banner of a session that is found meanwhile joins it without an address.
+  useEffect(() => {
+    if (hasLocalSession) setIsSheetOpen(false);
+  }, [hasLocalSession]);
+
   if (useIsLeading()) return null;
+
+  function openSheet(): void {
+    enableDiscovery();
+    setIsSheetOpen(true);
+  }
 
   return (
     <>
       <IconButton
         icon={Wifi}
         label={t('live.address.joinTitle')}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={openSheet}
         style={styles.button}
       />
       <TextPromptSheet

@@ -1,3 +1,4 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Radio from 'lucide-react-native/icons/radio';
 import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactElement } from 'react';
@@ -22,6 +23,9 @@ export function LiveBanner({ onOpenSession, style }: LiveBannerProps): ReactElem
 
   return (
     <View style={style}>
+      {session.warning !== null && (
+        <Banner tone="inverse" icon={Hourglass} message={session.warning} />
+      )}
       <Banner
         tone="accent"
         icon={session.mode === 'local' ? Wifi : Radio}

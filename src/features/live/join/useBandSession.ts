@@ -2,14 +2,17 @@ import { useTranslation } from 'react-i18next';
 
 import type { LiveSession } from '../../../realtime';
 import { useUser } from '../../auth';
-import { useActiveBand } from '../../bands';
+import { useActiveBand, useCanEdit } from '../../bands';
 import { usePlaylist } from '../../playlists';
-import { useLiveService, useLiveState } from '../contexts';
+import { useIsLeading, useLiveService, useLiveState } from '../contexts';
+import { useEndWarning } from '../endTime/useEndWarning';
 import { isLedBy, type LiveMode, type LiveState } from '../service/liveState';
 
 export interface BandSession {
   mode: LiveMode;
   description: string;
+  /** Set from five minutes before the end time. */
+  warning: string | null;
   actionLabel: string;
   isJoined: boolean;
   isLeader: boolean;
@@ -22,13 +25,13 @@ type Candidate =
   | { type: 'joined' | 'server'; mode: LiveMode; session: LiveSession }
   | { type: 'discovered'; mode: 'local'; session?: undefined; address: string };
 
-function findCandidate(state: LiveState, bandId: string, userId: string): Candidate | null {
+function findCandidate(state: LiveState, bandId: string, isLeading: boolean): Candidate | null {
   const { joined, isConnected, localSessions, serverSessionsByBandId } = state;
   const isJoined = joined?.session.bandId === bandId && joined.session.state === 'live';
   const current = isJoined
     ? ({ type: 'joined', mode: joined.mode, session: joined.session } as const)
     : null;
-  if (current && isLedBy(current.session, userId)) return current;
+  if (current && isLeading) return current;
   if (current?.mode === 'local' && isConnected) return current;
 
   // A leader who loses the internet continues on Wi-Fi, while the server's session stays live.
@@ -45,26 +48,30 @@ export function useBandSession(): BandSession | null {
   const { t } = useTranslation();
   const live = useLiveService();
   const bandId = useActiveBand().id;
-  const userId = useUser(user => user.id);
+  const user = { id: useUser(({ id }) => id), canEdit: useCanEdit(bandId) };
   const state = useLiveState(liveState => liveState);
-  const candidate = findCandidate(state, bandId, userId);
+  const candidate = findCandidate(state, bandId, useIsLeading());
   const storedPlaylist = usePlaylist(candidate?.session?.playlistId);
+  const warning = useEndWarning(candidate?.session);
   if (!candidate) return null;
 
   const isJoined = candidate.type === 'joined';
-  const isLeader = candidate.session?.leaderId === userId;
+  const isLeader = candidate.type !== 'discovered' && isLedBy(candidate, user);
   const playlistName = ((isJoined && state.joined?.content?.playlist) || storedPlaylist)?.name;
 
   function describeSession(session: LiveSession | undefined): string {
     if (!session) return t('live.banner.local');
     const name = session.leaderName || t('bands.roles.leader');
     const playlist = playlistName ?? t('live.banner.unknownPlaylist');
-    return t(isLeader ? 'live.banner.youLead' : 'live.banner.leading', { name, playlist });
+    if (isLeader) return t('live.banner.youLead', { playlist });
+    if (session.canTakeOver) return t('live.banner.noLeader', { playlist });
+    return t('live.banner.leading', { name, playlist });
   }
 
   return {
     mode: candidate.mode,
     description: describeSession(candidate.session),
+    warning,
     actionLabel: t(isJoined || isLeader ? 'live.banner.open' : 'live.banner.join'),
     isJoined,
     isLeader,

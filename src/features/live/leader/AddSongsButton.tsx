@@ -2,10 +2,10 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { limits, type Playlist, type PlaylistItem } from '../../../api';
+import type { Playlist, PlaylistItem } from '../../../api';
 import { Button, useErrorToast } from '../../../components';
-import { insertSongsAfter } from '../../playlistEditor';
-import { countPlaylistItems, usePlaylistsService } from '../../playlists';
+import { getSongLimit, insertSongsAfter } from '../../playlistEditor';
+import { usePlaylistsService } from '../../playlists';
 import { SongPickerSheet, useBandSongs } from '../../songs';
 
 interface AddSongsButtonProps {
@@ -19,10 +19,6 @@ export function AddSongsButton({ playlist, currentItem }: AddSongsButtonProps): 
   const songs = useBandSongs(playlist.bandId);
   const showError = useErrorToast();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const limit = {
-    count: limits.playlistItemCount - countPlaylistItems(playlist.sections),
-    message: t('playlists.editor.tooManySongs', { limit: limits.playlistItemCount }),
-  };
 
   function addSongs(songIds: string[]): void {
     const sections = insertSongsAfter(playlist.sections, currentItem.id, songIds);
@@ -39,7 +35,7 @@ export function AddSongsButton({ playlist, currentItem }: AddSongsButtonProps): 
       />
       <SongPickerSheet
         songs={songs}
-        limit={limit}
+        limit={getSongLimit(t, playlist.sections)}
         onSubmit={addSongs}
         isOpen={isSheetOpen}
         onClose={() => setIsSheetOpen(false)}

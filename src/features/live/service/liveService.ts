@@ -4,7 +4,7 @@ import type { Playlist } from '../../../api';
 import { AppError } from '../../../i18n';
 import { createSocketTransport, type LivePosition, type LiveSession } from '../../../realtime';
 import { listPlaylistEntries, type PlaylistsService } from '../../playlists';
-import { createActiveConnection } from './activeConnection';
+import { createActiveConnection, type SessionSource } from './activeConnection';
 import type { LiveDependencies } from './dependencies';
 import { startEndNotification } from './endNotification';
 import {
@@ -36,6 +36,8 @@ export interface LiveService {
   startSession(options: StartOptions): Promise<void>;
   joinSession(session: LiveSession): void;
   joinLocalSession(bandId: string, address: string): Promise<void>;
+  /** Starts the search for local sessions, which may show the system's permission prompt. */
+  enableDiscovery(): void;
   /** A leader's change applies to `store` at once, and is sent when there is a connection. */
   setPosition(position: LivePosition): void;
   updateSession(settings: SessionSettings): void;
@@ -66,9 +68,18 @@ export async function createLiveService(dependencies: LiveDependencies): Promise
   const socket = createSocketTransport(dependencies.platform, dependencies.api);
   const serverSessions = createServerSessions(dependencies, store, socket);
   const connection = createActiveConnection(store, dependencies.onError);
+  const enableDiscovery = (): void => store.setState({ isDiscoveryEnabled: true });
+
+  function enterSession(source: SessionSource): void {
+    // The leader can set an end time in mid-song, when a permission prompt would cover the chart.
+    void dependencies.platform.notificationScheduler.requestAccess();
+    connection.open(source);
+    // Opening a local source has already obtained access to the local network.
+    if (source.joined.mode === 'local') enableDiscovery();
+  }
 
   function joinSession(session: LiveSession): void {
-    connection.open({ joined: createJoinedSession('internet', session), transport: socket });
+    enterSession({ joined: createJoinedSession('internet', session), transport: socket });
   }
 
   function resumeSession(joined: JoinedSession): void {
@@ -81,7 +92,7 @@ export async function createLiveService(dependencies: LiveDependencies): Promise
 
   async function startSession(options: StartOptions): Promise<void> {
     const start = createSessionStart(dependencies, options);
-    if (options.mode === 'local') connection.open(await openHostSource(dependencies, start));
+    if (options.mode === 'local') enterSession(await openHostSource(dependencies, start));
     else joinSession(await serverSessions.createSession(start));
   }
 
@@ -116,7 +127,8 @@ export async function createLiveService(dependencies: LiveDependencies): Promise
     startSession,
     joinSession,
     joinLocalSession: (bandId, address) =>
-      openFollowerSource(dependencies, bandId, address).then(connection.open),
+      openFollowerSource(dependencies, bandId, address).then(enterSession),
+    enableDiscovery,
     setPosition: currentItem => connection.get()?.publishChanges({ currentItem }),
     updateSession: settings => connection.get()?.publishChanges(settings),
     endSession,

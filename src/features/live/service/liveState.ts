@@ -26,6 +26,7 @@ export interface LiveState {
   /** Whether `joined` is up to date on an open connection. */
   isConnected: boolean;
   serverSessionsByBandId: Record<string, LiveSession | null>;
+  isDiscoveryEnabled: boolean;
   /** The active band's sessions on this Wi-Fi. */
   localSessions: DiscoveredSession[];
   /** Sessions that the user has ended and the server has not confirmed as ended. */
@@ -34,8 +35,13 @@ export interface LiveState {
 
 export type LiveStore = StoreApi<LiveState>;
 
-export function isLedBy(session: LiveSession, userId: string): boolean {
-  return session.state === 'live' && session.leaderId === userId;
+/** A local session runs on its leader's phone, so only the server withdraws the lead with the role. */
+export function isLedBy(
+  { mode, session }: Pick<JoinedSession, 'mode' | 'session'>,
+  user: { id: string; canEdit: boolean },
+): boolean {
+  const isLeader = session.state === 'live' && session.leaderId === user.id;
+  return isLeader && (user.canEdit || mode === 'local');
 }
 
 export function getSessionStatus({

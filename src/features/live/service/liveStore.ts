@@ -1,9 +1,12 @@
+import { Platform } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
 import type { UserStorage } from '../../../storage';
 import type { JoinedSession, LiveState, LiveStore } from './liveState';
 
-type StoredState = Pick<LiveState, 'joined' | 'pendingEndIds'> & { savedAtMs: number };
+const STORED_FIELDS = ['joined', 'pendingEndIds', 'isDiscoveryEnabled'] as const;
+
+type StoredState = Pick<LiveState, (typeof STORED_FIELDS)[number]> & { savedAtMs: number };
 
 /** After this long without contact, a session counts as over rather than interrupted. */
 export const MAX_INTERRUPTION_MS = 30 * 60_000;
@@ -15,6 +18,8 @@ export async function loadLiveStore(
   const persistedStore = await storage.loadPersistedStore<StoredState>('liveSession', {
     joined: null,
     pendingEndIds: [],
+    // On iOS the first scan shows the Local Network prompt, which must follow a tap.
+    isDiscoveryEnabled: Platform.OS !== 'ios',
     savedAtMs: 0,
   });
   const storedState = persistedStore.getState();
@@ -22,15 +27,22 @@ export async function loadLiveStore(
     joined: null,
     isConnected: false,
     serverSessionsByBandId: {},
+    isDiscoveryEnabled: storedState.isDiscoveryEnabled,
     localSessions: [],
     pendingEndIds: storedState.pendingEndIds,
   }));
 
-  store.subscribe(({ joined, pendingEndIds }, previousState) => {
-    if (joined === previousState.joined && pendingEndIds === previousState.pendingEndIds) return;
+  store.subscribe((state, previousState) => {
+    if (STORED_FIELDS.every(field => state[field] === previousState[field])) return;
+    const { joined, pendingEndIds, isDiscoveryEnabled } = state;
     // A local leader sends the content again after each handshake.
     const storedSession = joined?.session.state === 'live' ? { ...joined, content: null } : null;
-    persistedStore.setState({ joined: storedSession, pendingEndIds, savedAtMs: Date.now() });
+    persistedStore.setState({
+      joined: storedSession,
+      pendingEndIds,
+      isDiscoveryEnabled,
+      savedAtMs: Date.now(),
+    });
   });
 
   const isRecent = Date.now() - storedState.savedAtMs < MAX_INTERRUPTION_MS;

@@ -4,37 +4,40 @@ import { getActiveBand } from '../../bands';
 import type { LiveDependencies } from './dependencies';
 import type { LiveStore } from './liveState';
 
-/** Lists the active band's sessions on this Wi-Fi while the app is in the foreground. */
+/** Lists the active band's sessions on this Wi-Fi, in the foreground and once it is enabled. */
 export function startLocalDiscovery(
   { platform, bands }: LiveDependencies,
   store: LiveStore,
 ): Unsubscribe {
-  let stopBrowsing: Unsubscribe | null = null;
+  let isForeground = true;
+  let scan: { localSecret: string; stop: Unsubscribe } | undefined;
 
-  function setBrowsing(isEnabled: boolean): void {
-    stopBrowsing?.();
-    stopBrowsing = null;
-    if (store.getState().localSessions.length > 0) store.setState({ localSessions: [] });
-    const band = getActiveBand(bands.store.getState());
-    if (!band || !isEnabled) return;
-    stopBrowsing = browseLocalSessions(platform, band, localSessions =>
+  function updateScan(): void {
+    const canScan = isForeground && store.getState().isDiscoveryEnabled;
+    const localSecret = canScan ? getActiveBand(bands.store.getState())?.localSecret : undefined;
+    if (localSecret === scan?.localSecret) return;
+
+    scan?.stop();
+    scan = localSecret === undefined ? undefined : { localSecret, stop: startScan(localSecret) };
+    store.setState({ localSessions: [] });
+  }
+
+  function startScan(localSecret: string): Unsubscribe {
+    return browseLocalSessions(platform, { localSecret }, localSessions =>
       store.setState({ localSessions }),
     );
   }
 
   const unsubscribeFunctions = [
-    platform.appLifecycle.subscribe(setBrowsing),
-    platform.networkStatus.subscribe(() => setBrowsing(stopBrowsing !== null)),
-    bands.store.subscribe((state, previousState) => {
-      const [band, previousBand] = [state, previousState].map(getActiveBand);
-      if (band?.id !== previousBand?.id || band?.localSecret !== previousBand?.localSecret)
-        setBrowsing(true);
+    platform.appLifecycle.subscribe(isNowForeground => {
+      isForeground = isNowForeground;
+      updateScan();
     }),
+    bands.store.subscribe(updateScan),
+    store.subscribe(updateScan),
+    () => scan?.stop(),
   ];
-  setBrowsing(true);
+  updateScan();
 
-  return () => {
-    unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
-    setBrowsing(false);
-  };
+  return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
 }

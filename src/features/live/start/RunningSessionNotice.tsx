@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +6,7 @@ import { AppText, Button, ErrorText, useAsyncAction } from '../../../components'
 import { spacing } from '../../../theme';
 import { useLiveService } from '../contexts';
 import type { BandSession } from '../join/useBandSession';
-import { EndSessionDialog } from '../leader/EndSessionDialog';
+import { EndSessionButton } from '../leader/EndSessionButton';
 
 interface RunningSessionNoticeProps {
   session: BandSession;
@@ -20,7 +20,6 @@ export function RunningSessionNotice({
 }: RunningSessionNoticeProps): ReactElement {
   const { t } = useTranslation();
   const { endSession } = useLiveService();
-  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const join = useAsyncAction(() => session.join().then(onOpenSession));
 
   return (
@@ -29,18 +28,7 @@ export function RunningSessionNotice({
       <AppText color="textSecondary">{t('live.running.message')}</AppText>
       <ErrorText message={join.errorMessage} />
       <Button label={session.actionLabel} isLoading={join.isPending} onPress={join.execute} />
-      {session.isLeader && (
-        <Button
-          variant="destructivePlain"
-          label={t('live.end.confirm')}
-          onPress={() => setIsDialogOpen(true)}
-        />
-      )}
-      <EndSessionDialog
-        isOpen={isDialogOpen}
-        onClose={() => setIsDialogOpen(false)}
-        onConfirm={() => session.join().then(endSession)}
-      />
+      {session.isLeader && <EndSessionButton onConfirm={() => session.join().then(endSession)} />}
     </View>
   );
 }

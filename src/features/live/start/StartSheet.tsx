@@ -45,8 +45,14 @@ export function StartSheet({
     await live.startSession({ playlist, mode, plannedEnd });
     openSession();
   });
+  const bandSession = useBandSession();
+  // Offline, another leader's internet session can be neither joined nor ended.
+  const isUnreachable = isOffline && bandSession?.mode === 'internet' && !bandSession.isLeader;
   // The session that this sheet is starting must not appear in it as a second one.
-  const runningSession = useValueWhileOpen(isOpen && !isPending, useBandSession());
+  const runningSession = useValueWhileOpen(
+    isOpen && !isPending,
+    isUnreachable ? null : bandSession,
+  );
 
   useEffect(() => {
     if (!isOpen) return;

@@ -1,13 +1,14 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Pause from 'lucide-react-native/icons/pause';
 import Radio from 'lucide-react-native/icons/radio';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Banner, type BannerProps, useErrorToast } from '../../../components';
 import type { LiveSession } from '../../../realtime';
+import { useUser } from '../../auth';
 import { useActiveBand } from '../../bands';
 import { useLiveService } from '../contexts';
 import { useBandSession } from '../join/useBandSession';
@@ -23,6 +24,7 @@ export function FollowerBanner({ session, paging }: FollowerBannerProps): ReactE
   const { t } = useTranslation();
   const { takeOver } = useLiveService();
   const isAdmin = useActiveBand().role === 'admin';
+  const isDemoted = useUser(user => user.id === session.leaderId);
   const bandSession = useBandSession();
   const showError = useErrorToast();
   const name = session.leaderName || t('bands.roles.leader');
@@ -40,6 +42,7 @@ export function FollowerBanner({ session, paging }: FollowerBannerProps): ReactE
       return { tone: 'accent', icon: Radio, message: bandSession.description, action };
     }
     if (session.state === 'ended') return { icon: Flag, message: t('live.follower.ended') };
+    if (isDemoted) return { tone: 'error', icon: UserX, message: t('live.follower.demoted') };
     if (session.canTakeOver) {
       const action = {
         label: t('live.follower.takeOver'),
@@ -47,8 +50,8 @@ export function FollowerBanner({ session, paging }: FollowerBannerProps): ReactE
       };
       return {
         tone: 'error',
-        icon: WifiOff,
-        message: t('live.follower.leaderOffline', { name }),
+        icon: UserX,
+        message: t('live.follower.noLeader'),
         action: isAdmin ? action : undefined,
       };
     }

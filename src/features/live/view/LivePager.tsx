@@ -4,13 +4,12 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Playlist } from '../../../api';
 import { layoutStyles } from '../../../theme';
 import { useUser } from '../../auth';
-import { PedalActions } from '../../footController';
-import { PagerControlBar, type PagerState, PlaylistPager } from '../../playlists';
+import { type PagerState, PlaylistPager } from '../../playlists';
 import { useIsLeading } from '../contexts';
-import { LeaderControlBar } from '../leader/LeaderControlBar';
-import { SaveKeyBanner } from '../leader/SaveKeyBanner';
+import { useRejectedEditToast } from '../leader/useRejectedEditToast';
 import type { JoinedSession } from '../service/liveState';
 import { FollowerBanner } from './FollowerBanner';
+import { LiveFooter } from './LiveFooter';
 import { LiveHeader } from './LiveHeader';
 import { SongHeading } from './SongHeading';
 import { useLivePaging } from './useLivePaging';
@@ -30,9 +29,11 @@ export function LivePager({ joined, playlist, onMinimize }: LivePagerProps): Rea
   const { width, height } = useWindowDimensions();
   const isCompact = height < MIN_REGULAR_WINDOW_HEIGHT;
   const isSingleRow = isCompact && width >= MIN_SINGLE_ROW_WINDOW_WIDTH;
-  const isFollower = useUser(user => user.id) !== session.leaderId;
   const isLeading = useIsLeading();
+  const isSessionLeader = useUser(user => user.id === session.leaderId);
+  const isFollower = session.state === 'live' ? !isLeading : !isSessionLeader;
   const paging = useLivePaging(joined, playlist);
+  useRejectedEditToast(playlist.id);
 
   function renderHeader(pager: PagerState): ReactElement {
     const entry = pager.entries[pager.index];
@@ -55,30 +56,7 @@ export function LivePager({ joined, playlist, onMinimize }: LivePagerProps): Rea
             </View>
           )}
         </View>
-        {!isCompact && entry?.song && (
-          <SongHeading item={entry.item} song={entry.song} pager={pager} />
-        )}
-      </>
-    );
-  }
-
-  function renderControlBar(pager: PagerState): ReactElement | null {
-    if (session.state === 'ended') return <PagerControlBar {...pager} />;
-    if (!isLeading) return null;
-    const entry = pager.entries[pager.index];
-    return (
-      <>
-        {entry?.song && <SaveKeyBanner playlist={playlist} item={entry.item} song={entry.song} />}
-        <PedalActions
-          nextSection={() => paging.selectAdjacentSection(1)}
-          previousSection={() => paging.selectAdjacentSection(-1)}
-        />
-        <LeaderControlBar
-          joined={joined}
-          pager={pager}
-          isSingleRow={isSingleRow}
-          onSelectSection={paging.selectSection}
-        />
+        {!isCompact && entry?.song && <SongHeading song={entry.song} pager={pager} />}
       </>
     );
   }
@@ -89,10 +67,18 @@ export function LivePager({ joined, playlist, onMinimize }: LivePagerProps): Rea
       songs={joined.content?.songs}
       itemId={paging.itemId}
       focus={paging.focus}
-      chartHeaderVariant={isCompact ? 'keys' : 'none'}
+      hasChartHeaders={false}
       onItemChange={paging.selectItem}
       renderHeader={renderHeader}
-      renderControlBar={renderControlBar}
+      renderControlBar={pager => (
+        <LiveFooter
+          joined={joined}
+          playlist={playlist}
+          pager={pager}
+          paging={paging}
+          isSingleRow={isSingleRow}
+        />
+      )}
     />
   );
 }

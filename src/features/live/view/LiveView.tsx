@@ -2,7 +2,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import { type ReactElement, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, DestructiveButton, EmptyState, Screen, ScreenHeader } from '../../../components';
+import { Button, EmptyState, Screen, ScreenHeader } from '../../../components';
 import {
   countPlaylistItems,
   PlaylistsContext,
@@ -10,6 +10,7 @@ import {
   usePlaylistsService,
 } from '../../playlists';
 import { useIsLeading, useLiveService, useLiveState } from '../contexts';
+import { EndSessionButton } from '../leader/EndSessionButton';
 import { LivePager } from './LivePager';
 
 export function LiveView({ onMinimize }: { onMinimize: () => void }): ReactElement {
@@ -47,15 +48,7 @@ export function LiveView({ onMinimize }: { onMinimize: () => void }): ReactEleme
         message={t('live.noPlaylist.message')}
       >
         <Button label={t('common.close')} onPress={onMinimize} />
-        {isLeading && (
-          <DestructiveButton
-            label={t('live.end.confirm')}
-            title={t('live.end.title')}
-            message={t('live.end.message')}
-            confirmLabel={t('live.end.action')}
-            onConfirm={endSession}
-          />
-        )}
+        {isLeading && <EndSessionButton onConfirm={endSession} />}
       </EmptyState>
     </Screen>
   );

@@ -2,48 +2,37 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import type { Song } from '../../../api';
 import { formatKey } from '../../../chart';
 import { AppText } from '../../../components';
-import { layoutStyles, sizes, spacing } from '../../../theme';
-import { KeyNotices } from '../../chartView';
-import { getBandKey, type ItemSongProps, type PagerState, useItemDisplay } from '../../playlists';
-
-// Two lines of KeyNotices fit, so that a change of key or capo does not move the chart.
-const TITLE_ROW_HEIGHT = 36;
+import { sizes, spacing } from '../../../theme';
+import { useUser } from '../../auth';
+import { getBandKey, type PagerState } from '../../playlists';
 
 /** Stays above the chart, whose own top is scrolled out of view for most of a song. */
 export function SongHeading({
-  item,
   song,
   pager: { entries, index },
-}: ItemSongProps & { pager: PagerState }): ReactElement {
+}: {
+  song: Song;
+  pager: PagerState;
+}): ReactElement {
   const { t } = useTranslation();
-  const { options, bandKey } = useItemDisplay({ item, song });
+  const notation = useUser(user => user.notation);
 
   function describeNextSong(): string {
     const next = entries[index + 1];
     if (!next) return t('playlists.pager.last');
     if (!next.song) return t('playlists.pager.next', { song: t('playlists.deletedSong.title') });
-    const key = formatKey(getBandKey(next.item, next.song), options.notation);
+    const key = formatKey(getBandKey(next.item, next.song), notation);
     return t('playlists.pager.next', { song: `${next.song.title}, ${key}` });
   }
 
   return (
     <View style={styles.heading}>
-      <View style={styles.titleRow}>
-        <AppText
-          role="heading"
-          variant="title"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
-          style={layoutStyles.fill}
-        >
-          {song.title}
-        </AppText>
-        <View style={styles.notices}>
-          <KeyNotices options={options} bandKey={bandKey} />
-        </View>
-      </View>
+      <AppText role="heading" variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {song.title}
+      </AppText>
       <AppText
         variant="caption"
         color="textSecondary"
@@ -63,11 +52,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.sm,
     paddingBottom: spacing.xs,
   },
-  titleRow: {
-    minHeight: TITLE_ROW_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
-  notices: { alignItems: 'flex-end' },
 });

@@ -1,12 +1,10 @@
 import { memo, type ReactElement } from 'react';
 
-import { ChartHeader, ChartView, KeyNotices, type SectionFocus } from '../../chartView';
+import { ChartHeader, ChartView, type SectionFocus } from '../../chartView';
 import { type ItemSongProps, useItemDisplay } from './useItemDisplay';
 
-export type ChartHeaderVariant = 'full' | 'keys' | 'none';
-
 interface ItemChartProps extends ItemSongProps {
-  headerVariant: ChartHeaderVariant;
+  hasHeader: boolean;
   focus?: SectionFocus;
   isVisible: boolean;
 }
@@ -14,21 +12,16 @@ interface ItemChartProps extends ItemSongProps {
 export const ItemChart = memo(function ItemChart({
   item,
   song,
-  headerVariant,
+  hasHeader,
   focus,
   isVisible,
 }: ItemChartProps): ReactElement {
   const { options, bandKey } = useItemDisplay({ item, song });
-  const headers = {
-    full: <ChartHeader song={song} options={options} bandKey={bandKey} />,
-    keys: <KeyNotices options={options} bandKey={bandKey} />,
-    none: null,
-  };
   return (
     <ChartView
       song={song}
       options={options}
-      header={headers[headerVariant]}
+      header={hasHeader ? <ChartHeader song={song} options={options} bandKey={bandKey} /> : null}
       focus={focus}
       isVisible={isVisible}
     />

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../../../components';
 import type { SectionFocus } from '../../chartView';
 import { PedalActions } from '../../footController';
-import { type ChartHeaderVariant, ItemChart } from './ItemChart';
+import { ItemChart } from './ItemChart';
 import { ItemToolbar } from './ItemToolbar';
 import { SwipePager } from './SwipePager';
 import { type PagerOptions, type PagerState, usePagerState } from './usePagerState';
@@ -15,8 +15,8 @@ interface PlaylistPagerProps extends PagerOptions {
   renderHeader: (state: PagerState) => ReactNode;
   /** Renders the bar between the chart and the toolbar. */
   renderControlBar: (state: PagerState) => ReactNode;
-  /** What each chart shows above its first line. */
-  chartHeaderVariant?: ChartHeaderVariant;
+  /** Whether each chart starts with its song's title and details. */
+  hasChartHeaders?: boolean;
   focus?: SectionFocus & { itemId: string };
 }
 
@@ -24,7 +24,7 @@ interface PlaylistPagerProps extends PagerOptions {
 export function PlaylistPager({
   renderHeader,
   renderControlBar,
-  chartHeaderVariant = 'full',
+  hasChartHeaders = true,
   focus,
   ...options
 }: PlaylistPagerProps): ReactElement {
@@ -51,7 +51,7 @@ export function PlaylistPager({
         key={item.id}
         item={item}
         song={song}
-        headerVariant={chartHeaderVariant}
+        hasHeader={hasChartHeaders}
         focus={item.id === focus?.itemId ? focus : undefined}
         isVisible={item === entry.item}
       />
