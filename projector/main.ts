@@ -58,6 +58,10 @@ function handleDisplayClick(): void {
 }
 
 display.addEventListener('click', handleDisplayClick);
+// A browser releases the wake lock of a hidden tab.
+document.addEventListener('visibilitychange', () => {
+  if (!document.hidden && !display.hidden) enterPresentationMode();
+});
 window.addEventListener('resize', fitSlide);
 document.fonts.addEventListener('loadingdone', fitSlide);
 

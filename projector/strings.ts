@@ -16,7 +16,7 @@ export const STRINGS: Record<Language, Record<StringKey, string>> = {
   en,
   sk: {
     title: 'Zadajte ID projektora',
-    hint: 'Vedúci ho vidí na obrazovke živého hrania.',
+    hint: 'Vedúci ho vidí počas hrania naživo.',
     inputLabel: 'ID projektora',
     connecting: 'Pripája sa…',
     notFound: 'S týmto ID sa práve nehrá. Overte si ho u vedúceho.',
@@ -25,7 +25,7 @@ export const STRINGS: Record<Language, Record<StringKey, string>> = {
   },
   cs: {
     title: 'Zadejte ID projektoru',
-    hint: 'Vedoucí ho vidí na obrazovce živého hraní.',
+    hint: 'Vedoucí ho vidí během hraní naživo.',
     inputLabel: 'ID projektoru',
     connecting: 'Připojuje se…',
     notFound: 'S tímto ID se právě nehraje. Ověřte si ho u vedoucího.',

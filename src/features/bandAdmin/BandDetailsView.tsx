@@ -29,7 +29,8 @@ export function BandDetailsView(): ReactElement {
   const { execute, errorMessage } = useAsyncAction(() => service.loadDetails(band.id));
   const loadDetails = useEffectEvent(execute);
 
-  useEffect(() => void loadDetails(), []);
+  // A member can join, and the user's role can change, while the screen is open.
+  useEffect(() => void loadDetails(), [band.memberCount, band.role]);
 
   if (!details && errorMessage) {
     return (

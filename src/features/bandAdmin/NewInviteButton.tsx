@@ -1,5 +1,5 @@
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Role } from '../../api';
@@ -14,10 +14,11 @@ export function NewInviteButton(): ReactElement {
   const members = useMembersService();
   const [isOpen, setIsOpen] = useState(false);
   const [role, setRole] = useState<Role>('member');
-  const { execute, isPending, errorMessage } = useAsyncAction(async () => {
+  const { execute, isPending, errorMessage, clearError } = useAsyncAction(async () => {
     await members.createInvite(band.id, role);
     setIsOpen(false);
   });
+  useEffect(clearError, [clearError, isOpen]);
 
   return (
     <>
