@@ -1,13 +1,12 @@
-import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Song } from '../../api';
-import { type DisplayOptions, formatKey } from '../../chart';
+import type { DisplayOptions } from '../../chart';
 import { AppText } from '../../components';
 import { layoutStyles, spacing } from '../../theme';
 import { AnimatedSongIcon } from '../songs';
+import { ChartSummary } from './ChartSummary';
 import { KeyNotices } from './KeyNotices';
 
 interface ChartHeaderProps {
@@ -16,29 +15,12 @@ interface ChartHeaderProps {
   bandKey?: string;
 }
 
-const ICON_SIZE = 64;
-
-function formatSummary(t: TFunction, { song, options }: ChartHeaderProps): string {
-  const key = formatKey(options.displayKey, options.notation);
-  const writtenKey = formatKey(options.writtenKey, options.notation);
-  const items = [
-    options.mode === 'numbers' ? `1 = ${key}` : key,
-    key === writtenKey ? '' : t('chartView.writtenIn', { key: writtenKey }),
-    song.bpm ? `${song.bpm} BPM` : '',
-    song.timeSignature,
-  ];
-  // Non-breaking spaces make the line wrap between items only.
-  return items
-    .filter(Boolean)
-    .map(item => item.replace(/ /g, '\u00a0'))
-    .join('\u00a0· ');
-}
+const ICON_SIZE_PT = 64;
 
 export function ChartHeader({ song, options, bandKey }: ChartHeaderProps): ReactElement {
-  const { t } = useTranslation();
   return (
     <View style={styles.header}>
-      <AnimatedSongIcon song={song} size={ICON_SIZE} displayKey={options.displayKey} />
+      <AnimatedSongIcon song={song} size={ICON_SIZE_PT} displayKey={options.displayKey} />
       <View style={layoutStyles.fill}>
         <AppText role="heading" variant="title">
           {song.title}
@@ -48,9 +30,7 @@ export function ChartHeader({ song, options, bandKey }: ChartHeaderProps): React
             {song.author}
           </AppText>
         )}
-        <AppText testID="chartSummary" variant="value" color="textSecondary" style={styles.summary}>
-          {formatSummary(t, { song, options })}
-        </AppText>
+        <ChartSummary song={song} options={options} />
         <KeyNotices options={options} bandKey={bandKey} />
       </View>
     </View>
@@ -59,5 +39,4 @@ export function ChartHeader({ song, options, bandKey }: ChartHeaderProps): React
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  summary: { marginTop: 2 },
 });

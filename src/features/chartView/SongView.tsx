@@ -1,14 +1,12 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactElement, useDeferredValue } from 'react';
 
 import type { Song } from '../../api';
-import { Screen, ScreenHeader } from '../../components';
-import { DownloadButton } from '../downloads';
-import { NotesButton, NoteSheetsProvider } from '../notes';
+import { Screen } from '../../components';
+import { NoteSheetsProvider } from '../notes';
 import { ChartHeader } from './ChartHeader';
 import { ChartView } from './ChartView';
 import { useChartPreferences, useChartPreferencesService } from './contexts';
-import { SongMenu } from './SongMenu';
+import { SongViewHeader } from './SongViewHeader';
 import { ChartToolbar } from './toolbar/ChartToolbar';
 import { useChartDisplay } from './useChartDisplay';
 import { useStoredKeySelection } from './useStoredKeySelection';
@@ -20,21 +18,18 @@ interface SongViewProps {
 }
 
 export function SongView({ song, onBack, onEdit }: SongViewProps): ReactElement {
-  const { t } = useTranslation();
   const { toggleKeyPicker } = useChartPreferencesService();
   const isPickerOpen = useChartPreferences(state => state.isKeyPickerOpen);
   const keySelection = useStoredKeySelection(song);
   const display = useChartDisplay(song, keySelection);
   const { options } = display;
+  // The header shows no key, so it can render after a key tap is painted.
+  const deferredOptions = useDeferredValue(options);
 
   return (
     <NoteSheetsProvider>
       <Screen isFullWidth hasBottomInset={false}>
-        <ScreenHeader label={t('songs.title')} onBack={onBack}>
-          <NotesButton song={song} options={options} />
-          <DownloadButton song={song} />
-          <SongMenu song={song} options={options} onEdit={onEdit} />
-        </ScreenHeader>
+        <SongViewHeader song={song} options={deferredOptions} onBack={onBack} onEdit={onEdit} />
         <ChartView
           song={song}
           options={options}

@@ -5,6 +5,7 @@ import { type DisplayMode, type DisplayOptions, matchKeyMode, type Spelling } fr
 import { usePlatform } from '../../platform';
 import { useUser } from '../auth';
 import { useChartPreferences, useChartPreferencesService, useSongPreferences } from './contexts';
+import { useStableCallback } from './useStableCallback';
 
 /** The source of the displayed key. Each screen decides where the choice is kept. */
 export interface KeySelection {
@@ -37,11 +38,11 @@ export function useChartDisplay(song: Song, keySelection: KeySelection): ChartDi
     [song.key, displayKey, capo, spelling, notation, mode],
   );
 
-  function selectKey(key: string): void {
+  const selectKey = useStableCallback((key: string) => {
     if (key === displayKey) return;
     haptics.trigger('selection');
     keySelection.setDisplayKey(key);
-  }
+  });
 
   return {
     song,

@@ -3,7 +3,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Folder } from '../../api';
-import { Button, useErrorToast } from '../../components';
+import { Button, showToast, useErrorToast } from '../../components';
 import { useActiveBand } from '../bands';
 import { SongPickerSheet, useBandSongs } from '../songs';
 import { useFoldersService } from './contexts';
@@ -19,14 +19,15 @@ export function AddSongsButton({ folder }: { folder: Folder }): ReactElement {
     return bandSongs.filter(song => !folderSongIds.has(song.id));
   }, [bandSongs, folder.songIds]);
 
+  function openPicker(): void {
+    const hasEverySong = bandSongs.length > 0 && availableSongs.length === 0;
+    if (hasEverySong) showToast(t('library.hasEverySong'));
+    else setIsOpen(true);
+  }
+
   return (
     <>
-      <Button
-        variant="outlined"
-        icon={Plus}
-        label={t('playlists.addSongs')}
-        onPress={() => setIsOpen(true)}
-      />
+      <Button variant="outlined" icon={Plus} label={t('playlists.addSongs')} onPress={openPicker} />
       <SongPickerSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}

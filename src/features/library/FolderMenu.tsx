@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createNameSchema, type Folder } from '../../api';
 import { ActionMenu, ConfirmDialog, IconButton, TextPromptSheet } from '../../components';
+import { useSongsByIds } from '../songs';
 import { useFoldersService } from './contexts';
 
 interface FolderMenuProps {
@@ -17,6 +18,7 @@ interface FolderMenuProps {
 export function FolderMenu({ folder, onRemoveSongs }: FolderMenuProps): ReactElement {
   const { t } = useTranslation();
   const folders = useFoldersService();
+  const hasSongs = useSongsByIds(folder.songIds).length > 0;
   const [openOverlay, setOpenOverlay] = useState<'menu' | 'rename' | 'delete' | null>(null);
   const closeOverlay = (): void => setOpenOverlay(null);
   const removeAction = {
@@ -26,7 +28,7 @@ export function FolderMenu({ folder, onRemoveSongs }: FolderMenuProps): ReactEle
   };
   const actions = [
     { label: t('library.rename'), icon: Pencil, onPress: () => setOpenOverlay('rename') },
-    ...(folder.songIds.length > 0 ? [removeAction] : []),
+    ...(hasSongs ? [removeAction] : []),
     {
       label: t('library.delete'),
       icon: Trash2,

@@ -29,7 +29,7 @@ export function createFoldersService({
   const { store } = collection;
   const enqueueTask = createTaskQueue();
 
-  /** Quick taps outrun the disk, so each change is applied to the result of the previous one. */
+  /** A tap can precede the previous write's end, so each change is applied to its result. */
   function changeFolder(
     folder: Folder,
     getChanges: (latest: Folder) => Partial<Folder>,

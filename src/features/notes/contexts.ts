@@ -1,6 +1,5 @@
-import { createContext } from 'react';
+import { createContext, useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import type { Note } from '../../api';
 import { useRequiredContext } from '../../utils/useRequiredContext';
@@ -25,10 +24,12 @@ export function useNoteSheets(): NoteSheets {
 
 /** The user's notes on one song. The most recently saved note is last. */
 export function useSongNotes(songId: string): Note[] {
-  const selectNotes = useShallow(({ items }: ReturnType<NotesService['store']['getState']>) =>
-    Array.from(items.values())
-      .filter(note => note.songId === songId)
-      .sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt)),
+  const items = useStore(useNotesService().store, state => state.items);
+  return useMemo(
+    () =>
+      Array.from(items.values())
+        .filter(note => note.songId === songId)
+        .sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt)),
+    [items, songId],
   );
-  return useStore(useNotesService().store, selectNotes);
 }

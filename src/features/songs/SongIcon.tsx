@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
@@ -20,7 +20,7 @@ const RADIUS = 17.5;
 const DOTS_PATH = getDotsPath(RADIUS);
 
 /** The song's chord changes drawn on the chromatic circle, with the tonic as an accent dot. */
-export function SongIcon({
+export const SongIcon = memo(function SongIcon({
   song: { body, key, notation },
   size = VIEW_BOX_SIZE,
   displayKey = key,
@@ -55,4 +55,4 @@ export function SongIcon({
       </Svg>
     </View>
   );
-}
+});

@@ -3,9 +3,10 @@ import { Text, View } from 'react-native';
 
 import type { DisplayLine, Notation } from '../../../chart';
 import type { ChartStyles } from './chartStyles';
+import { ChordOnlyLine } from './ChordOnlyLine';
 import { KeyChangeMarker } from './KeyChangeMarker';
 import { LyricWord } from './LyricWord';
-import { createWrapUnits } from './wrapUnits';
+import { createWrapUnits, hasLyrics } from './wrapUnits';
 
 interface ChartLineViewProps {
   line: DisplayLine;
@@ -22,6 +23,9 @@ export function ChartLineView({ line, notation, styles }: ChartLineViewProps): R
     case 'keyChange':
       return <KeyChangeMarker newKey={line.key} notation={notation} keyStyle={styles.chord} />;
     case 'lyrics':
+      if (!hasLyrics(line.segments)) {
+        return <ChordOnlyLine segments={line.segments} styles={styles} />;
+      }
       return (
         <View testID="chartLine" style={styles.line}>
           {createWrapUnits(line.segments).map((unit, index) => (

@@ -29,7 +29,7 @@ export function LyricFragment({
 
   return (
     <View style={rootStyle}>
-      <ChordLabel parts={fragment.label} styles={styles} />
+      <ChordLabel parts={fragment.label} styles={styles} style={styles.label} />
       {fragment.endsMidWord ? (
         <SyllableConnector styles={styles}>{lyric}</SyllableConnector>
       ) : (

@@ -4,11 +4,14 @@ import { type Colors, fonts, sizes } from '../../../theme';
 
 type ViewStyleName =
   | 'line'
+  | 'chordOnlyLine'
   | 'blankLine'
   | 'firstUnit'
   | 'word'
   | 'fragment'
   | 'label'
+  | 'chordOnlyLabel'
+  | 'labelParts'
   | 'syllable'
   | 'hairlineMask'
   | 'hairline';
@@ -16,19 +19,20 @@ type TextStyleName = 'lyric' | 'chord' | 'superscript' | 'labelWord' | 'comment'
 
 export type ChartStyles = Record<ViewStyleName, ViewStyle> & Record<TextStyleName, TextStyle>;
 
-const MIN_CHORD_SIZE = 12;
+const MIN_CHORD_SIZE_PT = 12;
 const CHORD_SIZE_RATIO = 0.85;
 const SUPERSCRIPT_SIZE_RATIO = 0.72;
 // The fonts' own line heights. With less, iOS and Android clip diacritics such as Ů and Ô.
 const LYRIC_LINE_HEIGHT_RATIO = 1.52;
 const CHORD_LINE_HEIGHT_RATIO = 1.3;
-const HAIRLINE_GAP = 3;
-const HAIRLINE_POSITION = { position: 'absolute', top: '56%', left: HAIRLINE_GAP } as const;
+// A label overlaps the leading of its lyric, which puts it nearer to that lyric than to the row above.
+const LABEL_OVERLAP_EM = 0.18;
+const LABEL_TOP_MARGIN_EM = 0.12;
+const HAIRLINE_GAP_PT = 3;
+const HAIRLINE_POSITION = { position: 'absolute', top: '56%', left: HAIRLINE_GAP_PT } as const;
 
-/** The height of an unwrapped line as a multiple of the text size. */
-export function getLineHeightEm(hasChords: boolean): number {
-  return LYRIC_LINE_HEIGHT_RATIO + (hasChords ? CHORD_SIZE_RATIO * CHORD_LINE_HEIGHT_RATIO : 0);
-}
+/** The heights of a line's two rows, as multiples of the text size. They are lower bounds. */
+export const MIN_ROW_HEIGHTS_EM = { lyrics: 1.45, chords: 1 };
 
 function createFontStyle(fontFamily: string, fontSize: number, color: string): TextStyle {
   const ratio = fontFamily === fonts.chord ? CHORD_LINE_HEIGHT_RATIO : LYRIC_LINE_HEIGHT_RATIO;
@@ -43,32 +47,35 @@ function createFontStyle(fontFamily: string, fontSize: number, color: string): T
 }
 
 export function createChartStyles(textSize: number, colors: Colors): ChartStyles {
-  const chordSize = Math.max(MIN_CHORD_SIZE, textSize * CHORD_SIZE_RATIO);
+  const chordSize = Math.max(MIN_CHORD_SIZE_PT, textSize * CHORD_SIZE_RATIO);
   const indent = Math.round(textSize * 0.8);
+  const labelTopMargin = Math.round(textSize * LABEL_TOP_MARGIN_EM);
   return StyleSheet.create<ChartStyles>({
     // The padding indents every row, and `firstUnit` pulls the first row back out.
     line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', paddingLeft: indent },
+    chordOnlyLine: { columnGap: Math.round(chordSize * 1.4) },
     firstUnit: { marginLeft: -indent },
     blankLine: { height: Math.round(textSize * 0.75) },
     word: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', maxWidth: '100%' },
     fragment: { maxWidth: '100%' },
     label: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      alignItems: 'flex-start',
       alignSelf: 'flex-start',
+      marginTop: labelTopMargin,
       marginRight: Math.round(chordSize * 0.45),
+      marginBottom: -Math.round(textSize * LABEL_OVERLAP_EM),
     },
+    chordOnlyLabel: { maxWidth: '100%', marginVertical: labelTopMargin },
+    labelParts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
     syllable: { alignSelf: 'flex-start', maxWidth: '100%' },
     hairline: {
       ...HAIRLINE_POSITION,
-      right: HAIRLINE_GAP,
+      right: HAIRLINE_GAP_PT,
       height: sizes.borderWidth,
       backgroundColor: colors.borderStrong,
     },
     hairlineMask: {
       ...HAIRLINE_POSITION,
-      right: -HAIRLINE_GAP,
+      right: -HAIRLINE_GAP_PT,
       marginTop: -sizes.borderWidth,
       height: sizes.borderWidth * 3,
       backgroundColor: colors.background,

@@ -36,7 +36,7 @@ export const ChartSectionView = memo(function ChartSectionView({
   isActive,
   onPress,
 }: ChartSectionViewProps): ReactElement {
-  const { highlight } = useStyles();
+  const { container, highlight } = useStyles();
   const linesByIndex = new Map(section.lines.map(line => [line.lineIndex, line]));
   const pressSection = (): void => onPress?.(section.id);
 
@@ -63,6 +63,7 @@ export const ChartSectionView = memo(function ChartSectionView({
       accessible={false}
       tabIndex={-1}
       onPress={pressSection}
+      style={container}
     >
       {isActive && <View style={highlight} />}
       {section.name !== '' && (
@@ -81,6 +82,7 @@ export const ChartSectionView = memo(function ChartSectionView({
 });
 
 const useStyles = createThemedStyles(colors => ({
+  container: { width: '100%' },
   // Positioned absolutely, so that the highlight changes no row's height.
   highlight: {
     position: 'absolute',

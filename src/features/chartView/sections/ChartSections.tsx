@@ -1,4 +1,5 @@
 import { type ReactElement, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { type Chart, createDisplayChart, type DisplayOptions } from '../../../chart';
 import { durationsMs, useColors } from '../../../theme';
@@ -34,7 +35,7 @@ export function ChartSections({
   setRowHeight,
   activeSectionId,
   onSectionPress,
-}: ChartSectionsProps): ReactElement[] {
+}: ChartSectionsProps): ReactElement {
   const colors = useColors();
   const styles = useMemo(() => createChartStyles(textSize, colors), [textSize, colors]);
   const activeStyles = useMemo(
@@ -48,7 +49,7 @@ export function ChartSections({
   const delayed = useDebouncedValue(current, OFFSCREEN_DELAY_MS);
   const range = getVisibleLineRange(current, viewport);
 
-  return current.sections.map((section, index) => {
+  const sectionViews = current.sections.map((section, index) => {
     const isVisible =
       section.lineEnd > range.firstLineIndex && section.lineStart <= range.lastLineIndex;
     const source = isVisible || delayed.chart !== chart ? current : delayed;
@@ -66,4 +67,10 @@ export function ChartSections({
       />
     );
   });
+  return <View style={listStyles.sections}>{sectionViews}</View>;
 }
+
+const listStyles = StyleSheet.create({
+  // Full-width items of a wrapping row keep their cached layout when another section changes.
+  sections: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
+});

@@ -1,5 +1,6 @@
 import type { DisplayChart, DisplayLine, DisplaySection } from '../../../chart';
-import { getLineHeightEm } from '../lines/chartStyles';
+import { MIN_ROW_HEIGHTS_EM } from '../lines/chartStyles';
+import { hasLyrics } from '../lines/wrapUnits';
 import { MIN_HEADING_HEIGHT_PT } from './SectionHeading';
 
 export interface LineRange {
@@ -21,7 +22,9 @@ interface Row {
 
 function getMinHeightEm(line: DisplayLine): number {
   if (line.type !== 'lyrics') return 0;
-  return getLineHeightEm(line.segments.some(segment => segment.label.length > 0));
+  const { chords, lyrics } = MIN_ROW_HEIGHTS_EM;
+  const hasChords = line.segments.some(segment => segment.label.length > 0);
+  return (hasChords ? chords : 0) + (hasLyrics(line.segments) ? lyrics : 0);
 }
 
 function listRows({ name, lineStart, lines }: DisplaySection, fontSizePt: number): Row[] {

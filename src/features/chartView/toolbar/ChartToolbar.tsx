@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText, IconButton } from '../../../components';
+import { AppText, BottomSheet, IconButton } from '../../../components';
 import { createThemedStyles, layoutStyles, sizes, spacing } from '../../../theme';
-import { MetronomeButton } from '../../metronome';
-import { TimersButton } from '../../timers';
 import type { ChartDisplay } from '../useChartDisplay';
-import { DisplaySheet } from './DisplaySheet';
+import { DisplaySettings } from './DisplaySettings';
 import { KeyPicker } from './KeyPicker';
 import { KeyStepper } from './KeyStepper';
+import { StageToolButtons } from './StageToolButtons';
 import { ToolbarButton } from './ToolbarButton';
 
 interface ChartToolbarProps {
@@ -70,10 +69,15 @@ export function ChartToolbar({
           label={t('chartView.display')}
           onPress={() => setIsSheetOpen(true)}
         />
-        <MetronomeButton song={display.song} />
-        <TimersButton />
+        <StageToolButtons song={display.song} />
       </View>
-      <DisplaySheet display={display} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <BottomSheet
+        title={t('chartView.display')}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+      >
+        <DisplaySettings display={display} />
+      </BottomSheet>
     </View>
   );
 }

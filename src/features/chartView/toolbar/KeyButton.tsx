@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -6,21 +6,24 @@ import { AppText } from '../../../components';
 import { createThemedStyles, opacities, sizes } from '../../../theme';
 
 interface KeyButtonProps {
+  /** The key's English name. */
+  value: string;
   label: string;
   isBlackKey: boolean;
   isSelected: boolean;
   isWrittenKey: boolean;
-  onPress: () => void;
+  onSelect: (key: string) => void;
 }
 
-const DOT_SIZE = 5;
+const DOT_SIZE_PT = 5;
 
-export function KeyButton({
+export const KeyButton = memo(function KeyButton({
+  value,
   label,
   isBlackKey,
   isSelected,
   isWrittenKey,
-  onPress,
+  onSelect,
 }: KeyButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -30,7 +33,7 @@ export function KeyButton({
       aria-label={label}
       aria-checked={isSelected}
       accessibilityHint={isWrittenKey ? t('chartView.writtenKey') : undefined}
-      onPress={onPress}
+      onPress={() => onSelect(value)}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}
     >
       <View style={[styles.key, isBlackKey && styles.blackKey, isSelected && styles.selectedKey]}>
@@ -50,7 +53,7 @@ export function KeyButton({
       </View>
     </Pressable>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   // The gap between keys is a margin inside the target, so that no tap falls between two keys.
@@ -70,10 +73,10 @@ const useStyles = createThemedStyles(colors => ({
   longLabel: { fontSize: 14 },
   dot: {
     position: 'absolute',
-    bottom: DOT_SIZE,
-    width: DOT_SIZE,
-    height: DOT_SIZE,
-    borderRadius: DOT_SIZE / 2,
+    bottom: DOT_SIZE_PT,
+    width: DOT_SIZE_PT,
+    height: DOT_SIZE_PT,
+    borderRadius: DOT_SIZE_PT / 2,
     backgroundColor: colors.accent,
   },
   selectedDot: { backgroundColor: colors.background },

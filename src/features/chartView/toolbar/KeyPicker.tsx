@@ -34,11 +34,12 @@ export function KeyPicker({
   const buttons = getPickerKeys(writtenKey).map((key, pitch) => (
     <KeyButton
       key={pitch}
+      value={key}
       label={formatKey(key, notation)}
       isBlackKey={BLACK_KEY_PITCHES.includes(pitch)}
       isSelected={pitch === selectedPitch}
       isWrittenKey={key === writtenKey}
-      onPress={() => onSelect(key)}
+      onSelect={onSelect}
     />
   ));
   const blackKeys = buttons.filter((_button, pitch) => BLACK_KEY_PITCHES.includes(pitch));

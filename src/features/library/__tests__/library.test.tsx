@@ -27,6 +27,33 @@ it('adds songs from the folder', async () => {
   expect(screen.getByRole('button', { name: /Vespers/ })).toBeOnTheScreen();
 });
 
+it('says that the folder already holds every song of the band', async () => {
+  await renderFolder(createFolder({ songIds: [song.id] }));
+
+  await pressButton('Add songs');
+
+  expect(screen.getByText(/already in this folder/)).toBeOnTheScreen();
+});
+
+it('offers no removal in a folder whose songs are all deleted', async () => {
+  await renderFolder(createFolder({ songIds: ['deleted'] }));
+
+  await pressButton('More');
+
+  expect(await screen.findByText('Rename folder')).toBeOnTheScreen();
+  expect(screen.queryByText('Remove songs')).toBeNull();
+});
+
+it('names the Library beside the back button of a song opened from it', async () => {
+  await renderFolder(createFolder({ songIds: [song.id] }));
+
+  await pressButton(/Vespers/);
+
+  expect(screen.getByTestId('chart')).toBeOnTheScreen();
+  expect(screen.getByText('Library')).toBeOnTheScreen();
+  expect(screen.queryByText('Songs')).toBeNull();
+});
+
 it('adds a song from Song view', async () => {
   await renderApp({ songs: [song], folders: [createFolder()], role: 'member' });
   await pressButton(/Vespers/);

@@ -1,12 +1,12 @@
 import type { DisplayChart } from '../../../../chart';
-import { getLineHeightEm } from '../../lines/chartStyles';
+import { MIN_ROW_HEIGHTS_EM } from '../../lines/chartStyles';
 import { getVisibleLineRange } from '../visibleLines';
 
 const LINE_COUNT = 30;
 const FONT_SIZE_PT = 20;
 const VIEWPORT = {
   fontSizePt: FONT_SIZE_PT,
-  heightPt: getLineHeightEm(false) * FONT_SIZE_PT * 9.5,
+  heightPt: MIN_ROW_HEIGHTS_EM.lyrics * FONT_SIZE_PT * 9.5,
 };
 
 const lines = Array.from({ length: LINE_COUNT }, (_line, lineIndex) => ({

@@ -3,34 +3,23 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { formatKey } from '../../../chart';
-import {
-  AppText,
-  BottomSheet,
-  Button,
-  SettingsChoiceRow,
-  SettingsRow,
-  type SheetProps,
-} from '../../../components';
+import { AppText, Button, SettingsChoiceRow, SettingsRow } from '../../../components';
 import { spacing } from '../../../theme';
 import type { ChartDisplay } from '../useChartDisplay';
 import { CapoControl } from './CapoControl';
 import { NoteNamesRow } from './NoteNamesRow';
 import { TextSizeRow } from './TextSizeRow';
 
-interface DisplaySheetProps extends SheetProps {
-  display: ChartDisplay;
-}
-
 const MODES = ['chords', 'numbers', 'lyrics'] as const;
 const SPELLINGS = ['byKey', 'sharps', 'flats'] as const;
 
-export function DisplaySheet({ display, isOpen, onClose }: DisplaySheetProps): ReactElement {
+export function DisplaySettings({ display }: { display: ChartDisplay }): ReactElement {
   const { t } = useTranslation();
   const { displayKey, writtenKey, mode, notation, spelling } = display.options;
   const defaultKey = display.bandKey ?? writtenKey;
   const resetLabelKey = display.bandKey ? 'chartView.resetToBandKey' : 'chartView.resetKey';
   return (
-    <BottomSheet isOpen={isOpen} onClose={onClose} title={t('chartView.display')}>
+    <>
       <TextSizeRow />
       <SettingsChoiceRow
         label={t('chartView.show')}
@@ -59,7 +48,7 @@ export function DisplaySheet({ display, isOpen, onClose }: DisplaySheetProps): R
       <AppText variant="caption" color="textSecondary" align="center" style={styles.note}>
         {t('chartView.privateNote')}
       </AppText>
-    </BottomSheet>
+    </>
   );
 }
 
