@@ -41,7 +41,7 @@ test('drags chords onto named syllables of a wrapped row', async ({
   expect(syllableBox.y).toBeGreaterThan((await getBox(getButton(page, 'Lan'))).y);
 
   await startDrag(getButton(page, t('editor.insertChord', { chord: 'Em' })));
-  const fingerY = await moveDragToCell(syllable);
+  const pointerY = await moveDragToCell(syllable);
   const caretBox = await getBox(page.getByTestId('dropMarker'));
   await page.mouse.up();
   await dragChord(
@@ -55,7 +55,7 @@ test('drags chords onto named syllables of a wrapped row', async ({
   await getButton(page, t('common.save')).click();
 
   expect(Math.abs(caretBox.x + caretBox.width - syllableBox.x)).toBeLessThanOrEqual(1.5);
-  expect(caretBox.y + caretBox.height).toBeLessThan(fingerY);
+  expect(caretBox.y + caretBox.height).toBeLessThan(pointerY);
   await expect
     .poll(() => getSong(account, song.id))
     .toMatchObject({ body: body.replace(VERSE, expectedVerse) });

@@ -1,6 +1,7 @@
 import { listSongs, requestJson } from '../support';
 import { captureScreen, expect, test } from '../support/screenshots';
 import { getChoice } from '../support/songView';
+import { getButton } from '../support/visualEditor';
 
 test('library', async ({ account, band, openApp, t }) => {
   const page = await openApp({ account });
@@ -41,6 +42,29 @@ test('library', async ({ account, band, openApp, t }) => {
   await page.getByRole('button', { name: t('library.addToFolder') }).click();
   await expect(page.getByRole('checkbox').first()).toBeVisible();
   await captureScreen(page, 'library-add');
+});
+
+test('new folder', async ({ account, openApp, t }) => {
+  const name = 'Songs for weddings, baptisms and other family occasions';
+  const page = await openApp({ account });
+  await page.getByRole('tab', { name: t('library.title') }).click();
+  await getButton(page, t('library.newFolder')).first().click();
+  await page.getByLabel(t('library.folderName')).fill(name);
+  await captureScreen(page, 'library-new-folder');
+
+  await getButton(page, t('common.create')).click();
+  await page.getByRole('button', { name }).click();
+  await captureScreen(page, 'library-empty-folder');
+
+  await getButton(page, t('playlists.addSongs')).click();
+  await page.getByRole('checkbox').first().click();
+  await captureScreen(page, 'library-song-picker');
+  await getButton(page, t('common.close')).click();
+
+  await getButton(page, t('common.more')).click();
+  await getButton(page, t('library.delete')).click();
+  await expect(page.getByText(t('library.deleteTitle'))).toBeVisible();
+  await captureScreen(page, 'library-delete');
 });
 
 test('shared database', async ({ account, openApp, t }) => {

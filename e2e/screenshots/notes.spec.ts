@@ -4,7 +4,7 @@ import { createSong, expect, requestJson, test } from '../support';
 import { submitStartSheet } from '../support/live';
 import { buildSection, clickButton, createPlaylist, swipeChart } from '../support/playlists';
 import { captureScreen } from '../support/screenshots';
-import { openSong } from '../support/songView';
+import { LONG_PRESS_MS, openSong } from '../support/songView';
 
 const TITLE = 'Light on the River';
 const BODY = `{section: Verse 1}
@@ -20,7 +20,6 @@ const NOTES = [
   { lineIndex: 6, lineText: '4 5 1', text: 'Slow down' },
   { lineIndex: 8, lineText: 'and I am nearly home', text: 'Second voice' },
 ];
-const LONG_PRESS_MS = 700;
 
 async function longPressLine(page: Page, word: string) {
   await page.getByTestId('chartLine').filter({ hasText: word }).click({ delay: LONG_PRESS_MS });

@@ -7,7 +7,9 @@ const SONG_FIELDS = {
   author: 'Ľubomír Šťastný',
   bpm: 72,
   timeSignature: '3/4',
-  body: `{section: Verse 1}
+  body: `{section: Intro}
+[G] [D/F#] [Em7] [C]
+{section: Verse 1}
 The [G]morning [G7]light is [C]on the [G]water,
 the night is [Em]far be[D]hind,
 I [G]lost my [G/B]way but [C]now I [G]follow
@@ -31,7 +33,9 @@ test('song view', async ({ account, band, openApp, t }) => {
 
   await page.getByRole('button', { name: t('chartView.display') }).click();
   await captureScreen(page, 'song-view-display');
+  await getChoice(page, t('chartView.modes.lyrics')).click();
   await page.getByRole('button', { name: t('common.close') }).click();
+  await captureScreen(page, 'song-view-lyrics');
 
   await page.getByRole('switch', { name: t('chartView.nashvilleNumbers') }).click();
   await page.getByRole('button', { name: t('chartView.currentKey', { key: 'A' }) }).click();
@@ -65,6 +69,23 @@ test('song view in a minor key with a capo and large text', async ({
   await page.getByRole('button', { name: t('chartView.capoUp') }).click();
   await page.getByRole('button', { name: t('common.close') }).click();
   await captureScreen(page, 'song-view-large');
+});
+
+test('song view with a long title, in landscape and on a tablet', async ({
+  account,
+  band,
+  openApp,
+}) => {
+  const song = await createSong(account, band, {
+    ...SONG_FIELDS,
+    title: 'Light on the River, or the Long Way Home Through the Valley (Evening Version)',
+    author: 'Ľubomír Šťastný, Alžběta Střelcová and Ruth Calloway-Finch',
+  });
+  const page = await openApp({ account, safeAreaInsets: { top: 0, bottom: 0 } });
+  await expect(page.getByText(song.title)).toBeVisible();
+  await captureScreen(page, 'songs-long-title');
+  await openSong(page, song.title);
+  await captureScreen(page, 'song-view-long-title');
 
   await page.setViewportSize({ width: 844, height: 390 });
   await captureScreen(page, 'song-view-landscape');

@@ -37,6 +37,27 @@ test('visual editor', async ({ account, band, openApp, t }) => {
   await captureScreen(page, 'visual-lyrics');
 });
 
+test('visual editor sheets, landscape and tablet', async ({ account, band, openApp, t }) => {
+  const song = await createSong(account, band, { title: 'A Hymn', key: 'G', body: BODY });
+  const page = await openApp({ account, safeAreaInsets: { top: 0, bottom: 0 } });
+  const closeButton = getButton(page.getByRole('dialog'), t('common.close'));
+  await openVisualEditor(page, t, song.title);
+  await getButton(page, t('visualEditor.otherChord')).click();
+  await captureScreen(page, 'visual-new-chord');
+  await closeButton.click();
+
+  await getButton(page, t('visualEditor.sectionMenu', { name: 'Verse 1' })).click();
+  await getButton(page, t('visualEditor.rename')).click();
+  await page.getByLabel(t('visualEditor.sectionName')).waitFor();
+  await captureScreen(page, 'visual-rename');
+  await closeButton.click();
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await captureScreen(page, 'visual-landscape');
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await captureScreen(page, 'visual-tablet');
+});
+
 test('empty visual editor', async ({ account, openApp, t }) => {
   const page = await openApp({ account });
   await getButton(page, t('songs.newSong')).click();

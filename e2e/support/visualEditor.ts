@@ -10,9 +10,9 @@ interface Box {
   height: number;
 }
 
-const LONG_PRESS_MS = 300;
-// The caret is above the finger, so users hold the finger just below a syllable.
-const FINGER_DISTANCE_PT = 16;
+const DRAG_ACTIVATION_MS = 300;
+// The caret is above the pointer, so users hold the pointer just below a syllable.
+const POINTER_DISTANCE_PT = 16;
 
 export function getButton(scope: Page | Locator, name: string): Locator {
   return scope.getByRole('button', { name, exact: true });
@@ -40,16 +40,16 @@ export async function openVisualEditor(page: Page, t: TFunction, title: string):
 export async function startDrag(source: Locator): Promise<void> {
   await source.hover();
   await source.page().mouse.down();
-  await source.page().waitForTimeout(LONG_PRESS_MS);
+  await source.page().waitForTimeout(DRAG_ACTIVATION_MS);
 }
 
-/** Moves the drag until its caret is at `cell`, and returns the finger's y coordinate. */
+/** Moves the drag until its caret is at `cell`, and returns the pointer's y coordinate. */
 export async function moveDragToCell(cell: Locator): Promise<number> {
   const { x, y, width, height } = await getBox(cell);
-  const fingerY = y + height + FINGER_DISTANCE_PT;
-  await cell.page().mouse.move(x + width / 2, fingerY, { steps: 2 });
-  await expect(cell).toHaveAttribute('aria-selected', 'true');
-  return fingerY;
+  const pointerY = y + height + POINTER_DISTANCE_PT;
+  await cell.page().mouse.move(x + width / 2, pointerY, { steps: 2 });
+  await expect(cell.getByTestId('cellCaret')).toBeVisible();
+  return pointerY;
 }
 
 export async function dragChord(chord: Locator, cell: Locator): Promise<void> {

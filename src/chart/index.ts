@@ -1,6 +1,6 @@
 export { tokenizeBracket, type BracketToken } from './bracket';
 export { MAX_CAPO_FRET, suggestCapo } from './capo';
-export { parseChord, type Chord } from './chord';
+export type { Chord } from './chord';
 export * from './display';
 export * from './edit';
 export * from './exportChart';
@@ -12,7 +12,6 @@ export {
   getKeyPitch,
   getPickerKeys,
   getRelativeKey,
-  isValidKey,
   MAJOR_KEYS,
   matchKeyMode,
   MINOR_KEYS,

@@ -22,9 +22,10 @@ const C_MAJOR: Key = { name: 'C', tonic: { pitch: 0, name: 'C' }, isMinor: false
 const NATURAL_FLAT_KEYS = ['F', 'Dm', 'Gm', 'Cm', 'Fm'];
 const RELATIVE_MAJOR_SEMITONES = 3;
 
-// The tonic, subdominant and dominant come first because they are the most frequent.
-const MAJOR_TRIAD_SEMITONES = { primary: [0, 5, 7], secondary: [9, 2, 4] };
-const MINOR_TRIAD_SEMITONES = { primary: [0, 5, 7], secondary: [3, 8, 10] };
+const MAJOR_KEY_TRIAD_SEMITONES = [0, 2, 4, 5, 7, 9];
+const MINOR_KEY_TRIAD_SEMITONES = [0, 3, 5, 7, 8, 10];
+// The tonic, subdominant and dominant have the key's mode, and the other triads the opposite one.
+const PRIMARY_TRIAD_SEMITONES = [0, 5, 7];
 
 /** Reads a key as people write it (`F#m`, `Hmi`, `Es`, `d`). Returns null for other text. */
 export function parseKey(text: string, notation: Notation = 'english'): Key | null {
@@ -33,11 +34,6 @@ export function parseKey(text: string, notation: Notation = 'english'): Key | nu
 
   const isMinor = chord.minorSuffix !== '';
   return { name: chord.root.name + (isMinor ? 'm' : ''), tonic: chord.root, isMinor };
-}
-
-/** Whether `text` is a key in the stored form. */
-export function isValidKey(text: string): boolean {
-  return parseKey(text)?.name === text;
 }
 
 const PICKER_KEYS_BY_NAME = new Map(
@@ -88,16 +84,12 @@ export function getKeyAccidentals(key: string): Accidentals {
   return key.includes('b') || NATURAL_FLAT_KEYS.includes(key) ? 'flats' : 'sharps';
 }
 
-/** The six major and minor triads of `key`: `G C D Em Am Bm`, or `Am Dm Em C F G`. */
+/** The six major and minor triads of `key` in scale order: `G Am Bm C D Em`. */
 export function getDiatonicChords(key: string, notation: Notation): string[] {
   const { tonic, isMinor } = resolveKey(key);
-  const { primary, secondary } = isMinor ? MINOR_TRIAD_SEMITONES : MAJOR_TRIAD_SEMITONES;
-  const formatTriad = (semitones: number, isMinorTriad: boolean): string => {
+  return (isMinor ? MINOR_KEY_TRIAD_SEMITONES : MAJOR_KEY_TRIAD_SEMITONES).map(semitones => {
     const root = spellPitch(tonic.pitch + semitones, getKeyAccidentals(key));
+    const isMinorTriad = PRIMARY_TRIAD_SEMITONES.includes(semitones) ? isMinor : !isMinor;
     return formatNoteName(root, notation) + (isMinorTriad ? 'm' : '');
-  };
-  return [
-    ...primary.map(semitones => formatTriad(semitones, isMinor)),
-    ...secondary.map(semitones => formatTriad(semitones, !isMinor)),
-  ];
+  });
 }

@@ -1,9 +1,9 @@
 import { tokenizeBracket } from '../bracket';
 import type { Chord } from '../chord';
-import { formatKey, getDiatonicChords } from '../keys';
+import { getDiatonicChords } from '../keys';
 import type { Notation } from '../notes';
 import { getChords } from '../progression';
-import { getSemitoneShift, transposeChord } from '../transpose';
+import { transposeChord } from '../transpose';
 import { parseChordLine } from './chordLine';
 
 export function formatChord(chord: Chord, notation: Notation): string {
@@ -21,13 +21,6 @@ export function isValidBracketContent(content: string): boolean {
   return parseChordLine(`[${content}]`).chords[0]?.content === content;
 }
 
-/** The six triads of `key` in scale order, with English names. */
-export function getScaleChords(key: string): string[] {
-  return getDiatonicChords(key, 'english').sort(
-    (left, right) => getSemitoneShift(key, left) - getSemitoneShift(key, right),
-  );
-}
-
 /** The triads of `key`, then the other chords of `body`. A triad keeps the body's minor suffix. */
 export function getPaletteChords(body: string, key: string, notation: Notation): string[] {
   const writtenNames = new Map<string, string>();
@@ -35,7 +28,7 @@ export function getPaletteChords(body: string, key: string, notation: Notation):
     const name = formatChord({ ...chord, minorSuffix: chord.minorSuffix && 'm' }, notation);
     if (!writtenNames.has(name)) writtenNames.set(name, formatChord(chord, notation));
   }
-  const triads = getScaleChords(key).map(triad => formatKey(triad, notation));
+  const triads = getDiatonicChords(key, notation);
   // Sorted by name, so that moving a chord in the body does not reorder the palette.
   const names = new Set([...triads, ...Array.from(writtenNames.keys()).sort()]);
   return Array.from(names, name => writtenNames.get(name) ?? name);

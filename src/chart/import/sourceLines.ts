@@ -44,6 +44,9 @@ const DIRECTIVE_ALIASES = new Map([
 const COMMENT_DIRECTIVES = ['c', 'ci', 'cb', 'comment', 'comment_italic', 'comment_box'];
 const REPEAT_COUNT = new RegExp(`^${REPEAT_COUNT_PATTERN}[\\])]?:?$`, 'i');
 const REPEAT_INSTRUCTION = /^[([]?(?:repeat|opakuj|opakova[tť]) ([^()[\]]{1,30})[)\]]?$/i;
+// Only a count may follow the verb, because `(repeat the sounding joy)` is a lyric.
+const REPEAT_REMARK =
+  /^\(((?:repeat|opakuj|opakova[tť])(?: (?:once|twice|\w+ times|\S+krát|\d ?[x×]|[x×] ?\d))?)\)$/i;
 const COUNT_BEFORE_LABEL = /^(\d ?[x×]) (.{1,30})$/;
 const COMMENT_AFTER_LABEL = /^(\D.{2,20}) \((\p{L}{4}[\p{L}\d ,]{0,40})\):?$/u;
 
@@ -115,6 +118,9 @@ export function readSourceLine(text: string, language: ChartLanguage): SourceLin
   const line = text.trim();
   if (line === '') return [{ type: 'blank' }];
   if (/^#(?: [^[]*)?$/.test(line)) return readComment(line.slice(1).trim(), language);
+
+  const [, remark] = REPEAT_REMARK.exec(line) ?? [];
+  if (remark) return readComment(remark, language);
 
   const directive = parseDirective(line);
   return directive

@@ -8,8 +8,8 @@ import { Pressable, View } from 'react-native';
 
 import { AppText, Icon, IconButton } from '../../components';
 import { createThemedStyles, layoutStyles, opacities, sizes, spacing } from '../../theme';
+import { useEditor } from './contexts';
 import { Draggable } from './drag/Draggable';
-import { useEditor } from './editorController';
 
 interface SectionHeaderProps {
   name: string;

@@ -6,8 +6,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import type { SectionRange } from '../../chart';
 import { AppText, Button } from '../../components';
 import { layoutStyles, spacing } from '../../theme';
+import { useEditor } from './contexts';
 import { DragOverlay } from './drag/DragOverlay';
-import { useEditor } from './editorController';
 import { SectionView } from './SectionView';
 
 interface SectionListProps {

@@ -7,7 +7,7 @@ import { detectLyricsLanguage, getSectionRanges, type Notation } from '../../cha
 import { Button, EmptyState } from '../../components';
 import { useLanguage } from '../../i18n';
 import { useUser } from '../auth';
-import { EditorContext } from './editorController';
+import { EditorContext } from './contexts';
 import { ChordPalette } from './palette/ChordPalette';
 import { SectionList } from './SectionList';
 import { EditorSheets } from './sheets/EditorSheets';

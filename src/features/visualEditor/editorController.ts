@@ -1,16 +1,12 @@
-import { createContext } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
 import {
-  type ChartLanguage,
   type ChordLocation,
   type ChordPosition,
   insertChord,
   moveChord,
   moveSection,
-  type Notation,
 } from '../../chart';
-import { useRequiredContext } from '../../utils/useRequiredContext';
 import { type ChordItem, createDragController, type DragController } from './drag/dragController';
 
 export type EditorSheet =
@@ -38,18 +34,6 @@ export interface EditorController {
   clearSelection(): void;
   openSheet(sheet: EditorSheet): void;
   closeSheet(): void;
-}
-
-interface EditorContextValue extends EditorController {
-  language: ChartLanguage;
-  songNotation: Notation;
-  userNotation: Notation;
-}
-
-export const EditorContext = createContext<EditorContextValue | null>(null);
-
-export function useEditor(): EditorContextValue {
-  return useRequiredContext(EditorContext);
 }
 
 export function createEditorController(

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { getLyricLines, isValidKey } from '../..';
+import { getLyricLines, parseKey } from '../..';
 import { importBody, importSong } from './importBody';
 
 const PARAMETERS = { seed: 5, numRuns: 400 };
@@ -35,7 +35,10 @@ const chartLines = fc.array(fc.oneof(lyricLine, structureLine), { maxLength: 30,
 const chartText = chartLines.map(lines => lines.map(line => line.prefix + line.lyrics).join('\n'));
 
 it('returns a valid key for any text', () => {
-  const property = fc.property(malformedText, text => isValidKey(importSong(text).key));
+  const property = fc.property(malformedText, text => {
+    const { key } = importSong(text);
+    return parseKey(key)?.name === key;
+  });
 
   fc.assert(property, PARAMETERS);
 });

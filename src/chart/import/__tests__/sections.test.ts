@@ -132,3 +132,12 @@ it('leaves a body in the stored format unchanged', () => {
 
   expect(importBody(body)).toBe(body);
 });
+
+it.each([
+  ['(repeat twice)', '{comment: repeat twice}'],
+  ['(opakovať 2x)', '{comment: opakovať 2x}'],
+  ['(opakovat třikrát)', '{comment: opakovat třikrát}'],
+  ['(repeat the sounding joy)', '(repeat the sounding joy)'],
+])('imports the line %s as %s', (line, expectedLine) => {
+  expect(importBody(`[G]la\n${line}`)).toContain(`[G]la\n${expectedLine}`);
+});

@@ -12,7 +12,7 @@ interface BodyHistory {
   redoEdit(): void;
 }
 
-const MAX_TYPING_PAUSE_MS = 1000;
+const MAX_KEYSTROKE_INTERVAL_MS = 1000;
 
 /** Records every change of the body, from either tab. Uninterrupted typing is one edit. */
 export function useBodyHistory(
@@ -33,7 +33,7 @@ export function useBodyHistory(
         if (body === lastChange.body) return;
         const isKeystroke = tab === 'text' && Math.abs(body.length - lastChange.body.length) <= 1;
         const isTyping =
-          isKeystroke && Date.now() - lastChange.keystrokeTimeMs < MAX_TYPING_PAUSE_MS;
+          isKeystroke && Date.now() - lastChange.keystrokeTimeMs < MAX_KEYSTROKE_INTERVAL_MS;
         lastChangeRef.current = { body, keystrokeTimeMs: isKeystroke ? Date.now() : -Infinity };
         setHistory(previous => recordEdit(previous, body, isTyping));
       },

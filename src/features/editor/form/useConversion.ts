@@ -12,7 +12,7 @@ export interface Conversion {
   /** `pastedBody` is the body with the unconverted paste. Returns the new cursor index. */
   applyPaste(paste: TextEdit, pastedBody: string): number;
   prepareSave(): void;
-  /** Ends the chance to undo, which would now lose the user's edit. */
+  /** Disables `undoConversion`, which would now discard the user's edit. */
   setBody(body: string): void;
   setNotation(notation: Notation): void;
   refreshSuggestions(): void;

@@ -14,7 +14,7 @@ interface DraftAutosaveOptions {
 
 const AUTOSAVE_INTERVAL_MS = 300;
 
-/** Stores the form as a draft while it has changes. The returned function deletes it for good. */
+/** Stores the form as a draft while it has changes. The result deletes it and stops saving. */
 export function useDraftAutosave({
   form,
   draftId,

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import type { Song } from '../../../api';
 import { useUser } from '../../auth';
 import { useDraftsService } from '../contexts';
-import { createFormValues, createSongSchema, hasContentChanges, type SongForm } from './songForm';
+import { createFormValues, hasContentChanges, type SongForm } from './songForm';
+import { createSongSchema } from './songSchema';
 import { useDraftAutosave } from './useDraftAutosave';
 
 interface SongFormState {

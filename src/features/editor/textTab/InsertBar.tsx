@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatKey, getScaleChords } from '../../../chart';
+import { formatKey, getDiatonicChords } from '../../../chart';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
 import { useUser } from '../../auth';
 import { PaletteButton } from '../../visualEditor';
@@ -25,7 +25,7 @@ export function InsertBar({ chordKey, onInsertChord, onAddSection }: InsertBarPr
   return (
     <View style={styles.bar}>
       <View style={styles.buttons}>
-        {getScaleChords(chordKey).map(chord => {
+        {getDiatonicChords(chordKey, 'english').map(chord => {
           const name = formatKey(chord, userNotation);
           return (
             <PaletteButton

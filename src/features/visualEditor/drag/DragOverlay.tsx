@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { AppText } from '../../../components';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
-import { useEditor } from '../editorController';
+import { useEditor } from '../contexts';
 import { CHORD_ROW_HEIGHT_PT, LYRIC_ROW_HEIGHT_PT, MAX_CHORD_FONT_SCALE } from '../metrics';
 
 const CARET_WIDTH_PT = 2;
@@ -16,7 +16,7 @@ export function DragOverlay(): ReactElement | null {
   const styles = useStyles();
   const drag = useStore(useEditor().drag.store, state => state.drag);
   if (!drag) return null;
-  const { item, finger, target, scrollOffset } = drag;
+  const { item, pointer, target, scrollOffset } = drag;
 
   if (item.type === 'section') {
     return (
@@ -24,7 +24,7 @@ export function DragOverlay(): ReactElement | null {
         {target?.type === 'section' && (
           <View testID="dropMarker" style={[styles.divider, { top: target.y - scrollOffset }]} />
         )}
-        <View style={[styles.section, { top: finger.y - sizes.touchTarget / 2 }]}>
+        <View style={[styles.section, { top: pointer.y - sizes.touchTarget / 2 }]}>
           <AppText variant="heading" numberOfLines={1}>
             {item.label}
           </AppText>
@@ -34,9 +34,9 @@ export function DragOverlay(): ReactElement | null {
   }
 
   const rect = target?.type === 'cell' ? target.rect : null;
-  const left = rect ? rect.x - CARET_WIDTH_PT : finger.x - spacing.lg;
-  const bottom = rect ? rect.y + rect.height - scrollOffset : finger.y;
-  const top = Math.min(bottom, finger.y) - CARET_HEIGHT_PT;
+  const left = rect ? rect.x - CARET_WIDTH_PT : pointer.x - spacing.lg;
+  const bottom = rect ? rect.y + rect.height - scrollOffset : pointer.y;
+  const top = Math.min(bottom, pointer.y) - CARET_HEIGHT_PT;
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.overlay]}>
       {/* The spacer shrinks near the right edge, which keeps the whole chord on the screen. */}

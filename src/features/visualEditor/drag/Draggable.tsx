@@ -9,7 +9,7 @@ import {
 
 import { usePlatform } from '../../../platform';
 import { opacities } from '../../../theme';
-import { useEditor } from '../editorController';
+import { useEditor } from '../contexts';
 import type { DragItem } from './dragController';
 
 // Below the distance at which a native scroll view takes the touch and cancels the gesture.
@@ -32,7 +32,6 @@ interface DraggableProps extends PropsWithChildren {
   /** Must offer what the drag does, for screen readers. */
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
-  hitSlop?: number;
 }
 
 /** A button that can also be dragged. */
@@ -42,7 +41,6 @@ export function Draggable({
   getItem,
   onPress,
   style,
-  hitSlop,
   children,
 }: DraggableProps): ReactElement {
   const { drag } = useEditor();
@@ -53,7 +51,8 @@ export function Draggable({
   function createPanConfig(isLongPress: boolean): PanGestureConfig {
     return {
       ...(isLongPress ? { activateAfterLongPress: LONG_PRESS_MS } : ACTIVATIONS[axis]),
-      runOnJS: true,
+      // As worklets, the callbacks would be copied to the UI runtime, which freezes gestureRef.
+      disableReanimated: true,
       onActivate: event => {
         gestureRef.current = { hasMoved: !isLongPress, endTimeMs: Infinity };
         setIsDragging(true);
@@ -89,7 +88,6 @@ export function Draggable({
       <Pressable
         role="button"
         aria-label={label}
-        hitSlop={hitSlop}
         onPress={handlePress}
         style={({ pressed }) => [style, pressed && styles.pressed, isDragging && styles.dragging]}
       >

@@ -7,8 +7,8 @@ export interface AutoScroller {
   scrollViewProps: ScrollViewProps & { ref: RefObject<ScrollView | null> };
   getOffset(): number;
   getViewportHeight(): number;
-  /** Scrolls while `fingerY` stays near an edge of the viewport. */
-  trackFinger(fingerY: number): void;
+  /** Scrolls while `pointerY` stays near an edge of the viewport. */
+  trackPointer(pointerY: number): void;
   stopScrolling(): void;
 }
 
@@ -56,8 +56,8 @@ export function createAutoScroller(onScrolled: () => void, onResized: () => void
     },
     getOffset: () => layout.offset,
     getViewportHeight: () => layout.viewportHeight,
-    trackFinger(fingerY) {
-      velocity = getScrollVelocity(fingerY, layout.viewportHeight);
+    trackPointer(pointerY) {
+      velocity = getScrollVelocity(pointerY, layout.viewportHeight);
       if (velocity === 0) stopScrolling();
       else timeoutId ??= setTimeout(scrollOneFrame, SCROLL_DELAY_MS);
     },

@@ -5,13 +5,8 @@ import { createStore, type StoreApi } from 'zustand';
 import type { ChordLocation } from '../../../chart';
 import { type AutoScroller, createAutoScroller } from './autoScroller';
 import type { Point, Rect } from './geometry';
-import {
-  createHitTester,
-  createLayoutRegistry,
-  type DropTarget,
-  type HitTester,
-  type LayoutRegistry,
-} from './layoutRegistry';
+import { createHitTester, type DropTarget, type HitTester } from './hitTester';
+import { createLayoutRegistry, type LayoutRegistry } from './layoutRegistry';
 import { createLineWindow, type LineWindow } from './lineWindow';
 
 export interface ChordItem {
@@ -29,7 +24,7 @@ export type DragItem = ChordItem | { type: 'section'; label: string; sectionInde
 export interface Drag {
   item: DragItem;
   /** Relative to the viewport. */
-  finger: Point;
+  pointer: Point;
   scrollOffset: number;
   target: DropTarget | null;
 }
@@ -57,6 +52,8 @@ interface DragSession {
   caretOffset: number;
   viewport: Promise<Rect>;
   hitTester: HitTester;
+  /** The result of the latest hit test, which the caret shows and a drop uses. */
+  latestDrag?: Promise<Drag>;
 }
 
 const MAX_CARET_OFFSET_PT = 36;
@@ -71,16 +68,16 @@ function measureViewport(view: View): Promise<Rect> {
 async function resolveDrag(session: DragSession, scrollOffset: number): Promise<Drag> {
   const { item, point, caretOffset, hitTester } = session;
   const viewport = await session.viewport;
-  const finger = { x: point.x - viewport.x, y: point.y - viewport.y };
-  const drag = { item, finger, scrollOffset };
+  const pointer = { x: point.x - viewport.x, y: point.y - viewport.y };
+  const drag = { item, pointer, scrollOffset };
   if (item.type === 'section') {
-    const y = scrollOffset + Math.max(0, Math.min(viewport.height, finger.y));
-    return { ...drag, target: await hitTester.findSection({ x: finger.x, y }, item.sectionIndex) };
+    const y = scrollOffset + Math.max(0, Math.min(viewport.height, pointer.y));
+    return { ...drag, target: await hitTester.findSection({ x: pointer.x, y }, item.sectionIndex) };
   }
-  if (finger.y < 0 || finger.y > viewport.height) return { ...drag, target: null };
+  if (pointer.y < 0 || pointer.y > viewport.height) return { ...drag, target: null };
 
-  const y = scrollOffset + Math.max(0, finger.y - caretOffset);
-  return { ...drag, target: await hitTester.findCell({ x: finger.x, y }) };
+  const y = scrollOffset + Math.max(0, pointer.y - caretOffset);
+  return { ...drag, target: await hitTester.findCell({ x: pointer.x, y }) };
 }
 
 export function createDragController(
@@ -109,9 +106,10 @@ export function createDragController(
   async function publishDrag(): Promise<void> {
     const measuredSession = session;
     if (!measuredSession) return;
-    const drag = await resolveDrag(measuredSession, scroller.getOffset());
+    measuredSession.latestDrag = resolveDrag(measuredSession, scroller.getOffset());
+    const drag = await measuredSession.latestDrag;
     if (session !== measuredSession) return;
-    scroller.trackFinger(drag.finger.y);
+    scroller.trackPointer(drag.pointer.y);
     store.setState({ drag });
   }
 
@@ -138,8 +136,8 @@ export function createDragController(
   }
 
   async function finishDrag(): Promise<void> {
-    if (!session) return;
-    const { item, target } = await resolveDrag(session, scroller.getOffset());
+    if (!session?.latestDrag) return;
+    const { item, target } = await session.latestDrag;
     if (target) onDrop(item, target);
     cancelDrag();
   }

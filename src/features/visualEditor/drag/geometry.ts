@@ -26,11 +26,11 @@ export function findNearest<Item extends { rect: Rect }>(items: Item[], point: P
 }
 
 /** In points per millisecond, negative upwards. Zero below the viewport, where the palette is. */
-export function getScrollVelocity(fingerY: number, viewportHeight: number): number {
-  if (fingerY > viewportHeight) return 0;
+export function getScrollVelocity(pointerY: number, viewportHeight: number): number {
+  if (pointerY > viewportHeight) return 0;
   const topZone = Math.min(EDGE_ZONE_PT.top, viewportHeight / 4);
   const bottomZone = Math.min(EDGE_ZONE_PT.bottom, viewportHeight / 4);
-  const topDepth = Math.min(1, Math.max(0, 1 - fingerY / topZone));
-  const bottomDepth = Math.max(0, 1 - (viewportHeight - fingerY) / bottomZone);
+  const topDepth = Math.min(1, Math.max(0, 1 - pointerY / topZone));
+  const bottomDepth = Math.max(0, 1 - (viewportHeight - pointerY) / bottomZone);
   return (bottomDepth - topDepth) * MAX_SCROLL_PT_PER_MS;
 }

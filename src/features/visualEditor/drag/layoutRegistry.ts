@@ -2,7 +2,7 @@ import { createRef, type RefObject } from 'react';
 import type { View } from 'react-native';
 
 import type { ChordPosition, LineCell } from '../../../chart';
-import { findNearest, type Point, type Rect } from './geometry';
+import type { Rect } from './geometry';
 
 /** The mounted views of one kind, each with what it shows. */
 export type ViewMap<Value> = Map<View, Value>;
@@ -19,22 +19,10 @@ export interface LayoutRegistry {
   sections: ViewMap<number>;
 }
 
-export type DropTarget =
-  | { type: 'cell'; position: ChordPosition; rect: Rect }
-  | { type: 'section'; sectionIndex: number; y: number };
-
-export interface HitTester {
-  findCell(point: Point): Promise<DropTarget | null>;
-  findSection(point: Point, sourceIndex: number): Promise<DropTarget | null>;
-}
-
 interface MeasuredView<Value> {
   value: Value;
   rect: Rect;
 }
-
-// Farther from every line, such as over collapsed sections, a drop does nothing.
-const MAX_LINE_DISTANCE_PT = 40;
 
 export function createLayoutRegistry(): LayoutRegistry {
   return { contentRef: createRef(), lines: new Map(), sections: new Map() };
@@ -77,32 +65,4 @@ export async function measureViews<Value>(
       }),
   );
   return (await Promise.all(measurements)).flat();
-}
-
-/** Valid until the height of a line changes. */
-export function createHitTester({ contentRef, lines, sections }: LayoutRegistry): HitTester {
-  const measuredLines = measureViews(lines, contentRef.current);
-  const measuredSections = measureViews(sections, contentRef.current);
-
-  async function findCell(point: Point): Promise<DropTarget | null> {
-    const line = findNearest(await measuredLines, point);
-    if (!line) return null;
-    const { y, height } = line.rect;
-    if (Math.max(y - point.y, point.y - y - height) > MAX_LINE_DISTANCE_PT) return null;
-
-    const cell = findNearest(await measureViews(line.value.cells, contentRef.current), point);
-    return (
-      cell && { type: 'cell', position: getCellPosition(line.value, cell.value), rect: cell.rect }
-    );
-  }
-
-  async function findSection(point: Point, sourceIndex: number): Promise<DropTarget | null> {
-    const section = findNearest(await measuredSections, point);
-    if (!section || section.value === sourceIndex) return null;
-    const { y, height } = section.rect;
-    const edgeY = section.value > sourceIndex ? y + height : y;
-    return { type: 'section', sectionIndex: section.value, y: edgeY };
-  }
-
-  return { findCell, findSection };
 }

@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { type ChordLocation, convertNotation, type LineCell } from '../../../chart';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
+import { useEditor } from '../contexts';
 import { Draggable } from '../drag/Draggable';
 import type { RegisteredLine } from '../drag/layoutRegistry';
-import { useEditor } from '../editorController';
-import { CHIP_HEIGHT_PT, CHORD_ROW_HEIGHT_PT } from '../metrics';
+import { CHIP_HEIGHT_PT } from '../metrics';
 import type { CellColumn } from './cellGroups';
 import { CellView } from './CellView';
 import { ChordChip } from './ChordChip';
@@ -49,7 +49,6 @@ export const CellColumnView = memo(function CellColumnView({
         <Draggable
           axis="horizontal"
           label={t('visualEditor.editChord', { chord: label })}
-          hitSlop={spacing.xs}
           getItem={() => ({
             type: 'chord',
             label,
@@ -81,17 +80,23 @@ export const CellColumnView = memo(function CellColumnView({
 }, arePropsEqual);
 
 const CONNECTOR_GAP_PT = 3;
+const CHIP_GAP_PT = 4;
+const CHIP_RIGHT_PADDING_PT = sizes.compactTouchTarget - CHIP_HEIGHT_PT - spacing.xs;
 
 const useStyles = createThemedStyles(colors => ({
   column: { maxWidth: '100%' },
-  // Sets the column's minimum width, but overlaps the top padding of the cells.
+  // The padding makes a full touch target, and the negative margins keep it out of the layout.
   chord: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
-    height: CHORD_ROW_HEIGHT_PT,
+    height: sizes.compactTouchTarget,
     justifyContent: 'flex-end',
-    marginBottom: -CHORD_ROW_HEIGHT_PT,
-    paddingRight: spacing.xs,
+    padding: spacing.xs,
+    paddingRight: CHIP_RIGHT_PADDING_PT,
+    marginTop: -spacing.xs,
+    marginLeft: -spacing.xs,
+    marginRight: CHIP_GAP_PT - CHIP_RIGHT_PADDING_PT,
+    marginBottom: spacing.xs - sizes.compactTouchTarget,
     zIndex: 1,
   },
   cells: { alignSelf: 'flex-start', flexDirection: 'row', flexWrap: 'wrap', maxWidth: '100%' },

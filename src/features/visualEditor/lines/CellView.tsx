@@ -4,8 +4,8 @@ import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import type { LineCell } from '../../../chart';
 import { createThemedStyles, opacities } from '../../../theme';
+import { useEditor } from '../contexts';
 import { createViewRef, getCellPosition, type RegisteredLine } from '../drag/layoutRegistry';
-import { useEditor } from '../editorController';
 import { CHORD_ROW_HEIGHT_PT, LYRIC_ROW_HEIGHT_PT } from '../metrics';
 import { LyricText } from './LyricText';
 
@@ -34,15 +34,16 @@ export const CellView = memo(function CellView({
   return (
     <Pressable
       ref={createViewRef(line.cells, cell)}
+      testID="syllableCell"
       role="button"
       aria-label={label}
-      aria-selected={isActive}
+      accessibilityState={{ selected: isActive }}
       accessibilityHint={t('visualEditor.cellHint')}
       onPress={() => selectCell(getCellPosition(line, cell))}
       style={({ pressed }) => [styles.cell, style, pressed && styles.pressed]}
     >
       {children ?? <LyricText text={cell.text} isActive={isActive} />}
-      {isActive && <View style={styles.caret} />}
+      {isActive && <View testID="cellCaret" style={styles.caret} />}
     </Pressable>
   );
 });

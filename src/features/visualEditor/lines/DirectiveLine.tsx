@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { formatKey, parseKey } from '../../../chart';
 import { AppText } from '../../../components';
 import { spacing } from '../../../theme';
-import { useEditor } from '../editorController';
+import { useEditor } from '../contexts';
 
 /** Shows a comment or a key change. Other directives stay in the body and are not shown. */
 export function DirectiveLine({

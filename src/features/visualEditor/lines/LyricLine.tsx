@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { ChordPosition } from '../../../chart';
+import { useEditor } from '../contexts';
 import { createViewRef, type RegisteredLine } from '../drag/layoutRegistry';
-import { useEditor } from '../editorController';
 import { CHORD_ROW_HEIGHT_PT, LYRIC_ROW_HEIGHT_PT } from '../metrics';
 import { LineCells } from './LineCells';
 

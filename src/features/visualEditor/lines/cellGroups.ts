@@ -8,7 +8,7 @@ const CHIP_PADDING_CHARACTERS = 3;
 const LYRIC_CHARACTERS_PER_CHORD_CHARACTER = 1.4;
 const MAX_OVERHANG_CHARACTERS = 14;
 
-export function endsMidWord(column: CellColumn): boolean {
+function endsMidWord(column: CellColumn): boolean {
   return /\S$/.test(column[column.length - 1]?.text ?? '');
 }
 

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { getKeyAfterLines, getPaletteChords } from '../../../chart';
 import { Banner } from '../../../components';
 import { createThemedStyles, sizes, spacing } from '../../../theme';
-import { useEditor } from '../editorController';
+import { useEditor } from '../contexts';
 import { PaletteButton } from './PaletteButton';
 import { PaletteChord } from './PaletteChord';
 

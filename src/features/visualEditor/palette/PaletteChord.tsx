@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { convertNotation } from '../../../chart';
 import { sizes } from '../../../theme';
+import { useEditor } from '../contexts';
 import type { ChordItem } from '../drag/dragController';
 import { Draggable } from '../drag/Draggable';
-import { useEditor } from '../editorController';
 import { PaletteKey } from './PaletteKey';
 
 /** `content` is in the song's notation. */

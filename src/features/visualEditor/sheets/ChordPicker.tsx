@@ -11,7 +11,7 @@ import {
 } from '../../../chart';
 import { SegmentedControl } from '../../../components';
 import { spacing } from '../../../theme';
-import { useEditor } from '../editorController';
+import { useEditor } from '../contexts';
 import { ChordOptionButton } from './ChordOptionButton';
 import { CHORD_PARTS, type ChordPart, getChordOptions } from './chordOptions';
 

@@ -14,7 +14,7 @@ import {
 } from '../../../chart';
 import { BottomSheet, Button, IconButton } from '../../../components';
 import { layoutStyles, sizes, spacing } from '../../../theme';
-import { useEditor } from '../editorController';
+import { useEditor } from '../contexts';
 import { ChordFields } from './ChordFields';
 import { ChordNudgeRow } from './ChordNudgeRow';
 import { useSheetDraft } from './useSheetDraft';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import type { SectionRange } from '../../../chart';
-import { useEditor } from '../editorController';
+import { useEditor } from '../contexts';
 import { ChordSheet } from './ChordSheet';
 import { NewChordSheet } from './NewChordSheet';
 import { SectionSheets } from './SectionSheets';

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { getSectionLyrics, setSectionLyrics } from '../../../chart';
 import { AppText, AppTextInput, BottomSheet, Button } from '../../../components';
 import { layoutStyles, sizes, spacing } from '../../../theme';
-import { useEditor } from '../editorController';
+import { useEditor } from '../contexts';
 import { LYRIC_ROW_HEIGHT_PT } from '../metrics';
 import { useSheetDraft } from './useSheetDraft';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { convertNotation, formatKey, isValidBracketContent } from '../../../chart';
 import { BottomSheet, Button } from '../../../components';
-import { useEditor } from '../editorController';
+import { useEditor } from '../contexts';
 import { ChordFields } from './ChordFields';
 import { useSheetDraft } from './useSheetDraft';
 

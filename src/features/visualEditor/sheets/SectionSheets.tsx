@@ -16,7 +16,8 @@ import {
   type SectionRange,
 } from '../../../chart';
 import { ActionMenu, type MenuAction, TextPromptSheet } from '../../../components';
-import { type EditorSheet, useEditor } from '../editorController';
+import { useEditor } from '../contexts';
+import type { EditorSheet } from '../editorController';
 import { LyricsSheet } from './LyricsSheet';
 
 interface SectionSheetsProps {

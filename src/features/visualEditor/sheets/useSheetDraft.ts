@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useEditor } from '../editorController';
+import { useEditor } from '../contexts';
 
 /** State that returns to `getInitialValue()` each time a sheet opens. */
 export function useSheetDraft<Value>(
