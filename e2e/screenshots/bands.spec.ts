@@ -1,4 +1,5 @@
 import { createAccount, createBand, createMember } from '../support';
+import { startSessionWithSong } from '../support/projector';
 import { captureScreen, expect, test } from '../support/screenshots';
 
 test('band picker without bands', async ({ language, openApp, t }) => {
@@ -10,7 +11,8 @@ test('band picker without bands', async ({ language, openApp, t }) => {
   await captureScreen(page, 'bands-create');
 });
 
-test('band picker as a screen and as a sheet', async ({ account, openApp, t }) => {
+test('band picker as a screen and as a sheet', async ({ account, band, openApp, t }) => {
+  await startSessionWithSong(account, band, '{section: Verse}\n[G]Hello');
   await createBand(account, 'Mládežnícky zbor pri Kostole svätého Michala');
   const page = await openApp({ account });
   await expect(page.getByText('Evening Team')).toBeVisible();
@@ -43,6 +45,12 @@ test('band admin', async ({ account, band, openApp, t }) => {
 
   await page.getByRole('button', { name: 'Ján Polák' }).click();
   await captureScreen(page, 'band-admin-member');
+
+  await page.getByRole('button', { name: t('common.close') }).click();
+  await page.getByRole('button', { name: account.displayName }).click();
+  await page.getByText(t('bandAdmin.roleDescriptions.member')).last().click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'band-admin-last-admin');
 
   await page.getByRole('button', { name: t('common.close') }).click();
   await page.getByRole('button', { name: t('bandAdmin.delete.action') }).click();

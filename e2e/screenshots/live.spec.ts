@@ -1,9 +1,19 @@
 import { createMember, listSongs, setConnected } from '../support';
-import { expectText, getActiveSection, openStartSheet, submitStartSheet } from '../support/live';
+import {
+  demoteToMember,
+  expectText,
+  getActiveSection,
+  openStartSheet,
+  startSession,
+  submitStartSheet,
+} from '../support/live';
 import { buildSection, clickButton, createPlaylist, swipeChart } from '../support/playlists';
 import { captureScreen, test } from '../support/screenshots';
 
-const LANDSCAPE_VIEWPORT = { width: 844, height: 390 };
+const WIDE_DEVICES = {
+  landscape: { viewport: { width: 844, height: 390 }, safeAreaInsets: { top: 0, bottom: 21 } },
+  tablet: { viewport: { width: 820, height: 1180 }, safeAreaInsets: { top: 24, bottom: 20 } },
+};
 
 test.beforeEach(async ({ account, band }) => {
   test.slow();
@@ -43,6 +53,9 @@ test('live session', async ({ account, band, openApp, language, t }) => {
   await follower.getByRole('dialog').getByText(t('live.banner.join')).click();
   await getActiveSection(follower).waitFor();
   await captureScreen(follower, 'live-follower');
+  for (const key of ['transposeUp', 'display', 'capoUp'] as const)
+    await clickButton(follower, t(`chartView.${key}`));
+  await clickButton(follower, t('common.close'));
   await setConnected(follower, false);
   for (const page of [leader, follower]) await page.clock.setSystemTime(Date.now() + 27.5 * 60_000);
   await follower.getByRole('alert').waitFor();
@@ -78,14 +91,32 @@ test('local Wi-Fi', async ({ account, openApp, t }) => {
   await captureScreen(page, 'live-local-address');
 });
 
-test('landscape', async ({ account, band, openApp, language, t }) => {
-  const device = { viewport: LANDSCAPE_VIEWPORT, safeAreaInsets: { top: 0, bottom: 21 } };
-  const leader = await openApp({ account, ...device });
-  await openStartSheet(leader, t);
-  await submitStartSheet(leader, t);
-  await captureScreen(leader, 'landscape-live-leader');
-  const member = await createMember(account, band, 'member', { language });
-  const follower = await openApp({ account: member, ...device });
-  await clickButton(follower, t('live.banner.join'));
-  await captureScreen(follower, 'landscape-live-follower');
+test('takeover', async ({ account, band, openApp, language, t }) => {
+  const leaderAccount = await createMember(account, band, 'leader', { language });
+  const leader = await openApp({ account: leaderAccount });
+  await startSession(leader, t);
+  await demoteToMember(account, band, leaderAccount);
+  await expectText(leader, t('live.follower.demoted'));
+  await captureScreen(leader, 'live-demoted');
+  const admin = await openApp({ account });
+  await clickButton(admin, t('live.banner.join'));
+  await expectText(admin, t('live.follower.takeOver'));
+  await captureScreen(admin, 'live-takeover');
 });
+
+for (const [name, device] of Object.entries(WIDE_DEVICES)) {
+  test(name, async ({ account, band, openApp, language, t }) => {
+    const leader = await openApp({ account, ...device });
+    await startSession(leader, t);
+    await captureScreen(leader, `${name}-live-leader`);
+    const member = await createMember(account, band, 'member', { language });
+    const follower = await openApp({ account: member, ...device });
+    await follower.getByRole('tab', { name: t('playlists.title') }).click();
+    await clickButton(follower, /Sunday evening/);
+    await follower.getByTestId('playlistEntry').first().click();
+    await captureScreen(follower, `${name}-playlist-song`);
+    await clickButton(follower, t('live.banner.join'));
+    await getActiveSection(follower).waitFor();
+    await captureScreen(follower, `${name}-live-follower`);
+  });
+}

@@ -1,4 +1,12 @@
-import { type Account, type Band, listSongs, sendRequest, type Song } from '../support';
+import {
+  type Account,
+  type Band,
+  createMember,
+  listSongs,
+  sendRequest,
+  type Song,
+} from '../support';
+import { demoteToMember } from '../support/live';
 import {
   buildSection,
   clickButton,
@@ -16,7 +24,12 @@ async function createSamplePlaylists(account: Account, band: Band): Promise<void
     buildSection('Worship', findSongs(/Lantern|Steady|Tvoja/), { 'Tvoja milosť': 'A' }),
     buildSection('Closing', findSongs(/Peace|Winter/)),
   ];
-  const dayOffsets = { Rehearsal: 0, 'Sunday evening': 1, 'Baptism service': 8, Concert: -6 };
+  const dayOffsets = {
+    Rehearsal: 0,
+    'Sunday evening': 1,
+    'Baptism service with the youth choir and guests': 8,
+    Concert: -6,
+  };
   for (const [name, dayCount] of Object.entries(dayOffsets)) {
     await createPlaylist(account, band, { name, sections, date: getDateAfterDays(dayCount) });
   }
@@ -24,8 +37,9 @@ async function createSamplePlaylists(account: Account, band: Band): Promise<void
   for (const song of findSongs(/Winter/)) await sendRequest(account, 'DELETE', `/songs/${song.id}`);
 }
 
-test('no playlists', async ({ account, openApp, t }) => {
-  const page = await openApp({ account });
+test('no playlists', async ({ account, band, language, openApp, t }) => {
+  const leader = await createMember(account, band, 'leader', { language });
+  const page = await openApp({ account: leader });
   await page.getByRole('tab', { name: t('playlists.title') }).click();
   await expect(page.getByText(t('playlists.empty.title'))).toBeVisible();
   await captureScreen(page, 'playlists-empty');
@@ -34,6 +48,9 @@ test('no playlists', async ({ account, openApp, t }) => {
   await page.getByRole('dialog').getByText(t('playlists.newPlaylist')).click();
   await clickButton(page, t('common.save'));
   await captureScreen(page, 'playlist-editor-new');
+  await demoteToMember(account, band, leader);
+  await expect(page.getByText(t('playlists.forbidden.title'))).toBeVisible();
+  await captureScreen(page, 'playlist-editor-forbidden');
 });
 
 test('playlists', async ({ account, band, openApp, t }) => {

@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { type Account, type Band, createSong } from './api';
+import { type Account, type Band, createSong, requestJson } from './api';
 import { buildSection, clickButton, createPlaylist } from './playlists';
 
 const SECTION_NAMES = ['Verse 1', 'Verse 2', 'Chorus', 'Bridge', 'Verse 3', 'Outro'];
@@ -23,6 +23,11 @@ export async function createLivePlaylist(account: Account, band: Band): Promise<
     ['Dawn', 'River'].map(title => createSong(account, band, { title, body: buildBody(title) })),
   );
   await createPlaylist(account, band, { sections: [buildSection('Worship', songs)] });
+}
+
+export async function demoteToMember(admin: Account, band: Band, leader: Account): Promise<void> {
+  const { id } = await requestJson<{ id: string }>(leader, 'GET', '/users/me');
+  await requestJson(admin, 'PATCH', `/bands/${band.id}/members/${id}`, { role: 'member' });
 }
 
 export async function openStartSheet(page: Page, t: TFunction): Promise<void> {

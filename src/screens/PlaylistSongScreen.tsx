@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 
 import { ScreenHeader } from '../components';
+import { LiveBanner } from '../features/live';
 import { MixerButton } from '../features/mixer';
 import { NoteSheetsProvider } from '../features/notes';
 import {
@@ -31,6 +32,13 @@ export function PlaylistSongScreen({
     );
   };
 
+  const renderControlBar = (state: PagerState): ReactElement => (
+    <>
+      <LiveBanner isSingleLine onOpenSession={() => navigation.replace('Live')} />
+      <PagerControlBar {...state} />
+    </>
+  );
+
   return (
     <NoteSheetsProvider>
       <PlaylistPager
@@ -38,7 +46,7 @@ export function PlaylistSongScreen({
         itemId={itemId}
         onItemChange={setItemId}
         renderHeader={renderHeader}
-        renderControlBar={state => <PagerControlBar {...state} />}
+        renderControlBar={renderControlBar}
       />
     </NoteSheetsProvider>
   );

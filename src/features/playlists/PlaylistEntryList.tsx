@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Playlist, PlaylistSection } from '../../api';
@@ -24,10 +24,17 @@ export function PlaylistEntryList({
   onOpenItem,
 }: PlaylistEntryListProps): ReactElement {
   const { t } = useTranslation();
+  const listRef = useRef<FlashListRef<PlaylistSection | PlaylistEntry>>(null);
   const rows = playlist.sections.flatMap(section => [
     section,
     ...entries.filter(entry => entry.section === section),
   ]);
+
+  function scrollToCurrentEntry(): void {
+    const index = rows.findIndex(row => 'item' in row && row.index === currentIndex);
+    if (index >= 0)
+      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+  }
 
   function renderRow(row: PlaylistSection | PlaylistEntry): ReactElement {
     if ('item' in row)
@@ -50,10 +57,12 @@ export function PlaylistEntryList({
 
   return (
     <FlashList
+      ref={listRef}
       data={rows}
       keyExtractor={row => ('item' in row ? row.item.id : row.id)}
       getItemType={row => ('item' in row ? 'entry' : 'section')}
       renderItem={({ item }) => renderRow(item)}
+      onLoad={scrollToCurrentEntry}
       ListHeaderComponent={header}
       maintainVisibleContentPosition={{ disabled: true }}
     />

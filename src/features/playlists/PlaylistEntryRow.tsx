@@ -44,7 +44,7 @@ export function PlaylistEntryRow({
   return (
     <ListRow
       testID="playlistEntry"
-      aria-selected={isCurrent}
+      accessibilityState={{ selected: isCurrent }}
       leading={leading}
       title={
         song?.title ?? <AppText color="textTertiary">{t('playlists.deletedSong.title')}</AppText>

@@ -6,11 +6,17 @@ import type { BandReplica, Collection } from '../../sync';
 /** The fields of a playlist that a user edits. */
 export type PlaylistContent = Pick<Playlist, 'name' | 'date' | 'isTemplate' | 'sections'>;
 
+interface KeyShift {
+  semitones: number;
+  /** The key that the user selected. */
+  key: string;
+}
+
 export interface PlaylistsService {
   store: Collection<Playlist>['store'];
   replicaStore: BandReplica<Playlist>['store'];
-  /** The user's personal transposition in semitones, by item id. It is never stored or sent. */
-  keyShiftStore: StoreApi<Record<string, number>>;
+  /** The user's personal transposition, by item id. It is never stored or sent. */
+  keyShiftStore: StoreApi<Record<string, KeyShift | undefined>>;
   createPlaylist(bandId: string, content: PlaylistContent): Promise<Playlist>;
   /** `basePlaylist` is the playlist as it was when the user began to edit it. */
   updatePlaylist(basePlaylist: Playlist, changes: Partial<PlaylistContent>): Promise<Playlist>;

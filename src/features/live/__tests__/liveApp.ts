@@ -4,6 +4,7 @@ import { createFakePlatform } from '../../../../dev/fakes/createFakePlatform';
 import { createFakeLiveServer } from '../../../../dev/fakes/fakeLiveServer';
 import { BAND_ID, createPlaylist, createSong, USER_ID } from '../../../../dev/testing/factories';
 import { openTab, pressButton, renderApp } from '../../../../dev/testing/renderApp';
+import type { Role } from '../../../api';
 import type { LiveSession } from '../../../realtime';
 
 export const OTHER_LEADER = { id: '00000000-0000-4000-8000-000000000003', displayName: 'Ján' };
@@ -75,6 +76,17 @@ export async function renderLiveApp({
   const otherDevice = liveServer.connect(createFakePlatform(), OTHER_LEADER);
   await advanceTime(0);
   return { ...app, liveServer, otherDevice };
+}
+
+export async function renderFollower(overrides: Partial<LiveSession> = {}, role: Role = 'member') {
+  const app = await renderLiveApp({ role });
+  await runAction(() => app.liveServer.startSession(createSession(overrides)));
+  await pressButton('Join');
+  const publishPosition = (seq: number, itemIdx: number, sectionId: string) =>
+    runAction(() =>
+      app.liveServer.emit('position', { sessionId, seq, ...createPosition(itemIdx, sectionId) }),
+    );
+  return { ...app, publishPosition };
 }
 
 export async function openStartSheet() {

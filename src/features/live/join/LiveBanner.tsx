@@ -9,11 +9,16 @@ import { useBandSession } from './useBandSession';
 
 interface LiveBannerProps {
   onOpenSession: () => void;
+  isSingleLine?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** Announces the active band's session, if it has one. */
-export function LiveBanner({ onOpenSession, style }: LiveBannerProps): ReactElement | null {
+export function LiveBanner({
+  onOpenSession,
+  isSingleLine,
+  style,
+}: LiveBannerProps): ReactElement | null {
   const session = useBandSession();
   const showError = useErrorToast();
   const { execute, isPending } = useAsyncAction(() =>
@@ -27,6 +32,7 @@ export function LiveBanner({ onOpenSession, style }: LiveBannerProps): ReactElem
         <Banner tone="inverse" icon={Hourglass} message={session.warning} />
       )}
       <Banner
+        isSingleLine={isSingleLine}
         tone="accent"
         icon={session.mode === 'local' ? Wifi : Radio}
         message={session.description}

@@ -14,7 +14,7 @@ export function SaveKeyBanner({
   song,
 }: ItemSongProps & { playlist: Playlist }): ReactElement | null {
   const { t } = useTranslation();
-  const { updatePlaylist, keyShiftStore } = usePlaylistsService();
+  const { updatePlaylist } = usePlaylistsService();
   const showError = useErrorToast();
   const { options, bandKey } = useItemDisplay({ item, song });
   const key = formatKey(options.displayKey, options.notation);
@@ -25,7 +25,6 @@ export function SaveKeyBanner({
     await updatePlaylist(playlist, {
       sections: setKeyOverride(playlist.sections, item.id, keyOverride),
     });
-    keyShiftStore.setState({ [item.id]: 0 });
     showToast(t('live.saveKey.done', { key }));
   }
 

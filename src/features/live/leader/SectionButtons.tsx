@@ -50,7 +50,7 @@ export function SectionButtons({
           <Pressable
             key={id}
             role="button"
-            aria-selected={isActive}
+            accessibilityState={{ selected: isActive }}
             onPress={() => onSelect(id)}
             onLayout={({ nativeEvent }) => setCenter(id, nativeEvent.layout)}
             style={({ pressed }) => [

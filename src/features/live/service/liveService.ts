@@ -56,7 +56,7 @@ function createSessionStart(
 }
 
 function createKeyShiftStore(store: LiveStore): LiveService['keyShiftStore'] {
-  const keyShiftStore = createStore<Record<string, number>>(() => ({}));
+  const keyShiftStore = createStore(() => ({}));
   store.subscribe(({ joined }, previousState) => {
     if (joined?.session.id !== previousState.joined?.session.id) keyShiftStore.setState({}, true);
   });

@@ -15,13 +15,19 @@ export interface ItemSongProps {
 /** Shows `song` in the band's key, moved by the user's personal shift for `item`. */
 export function useItemDisplay({ item, song }: ItemSongProps): ChartDisplay {
   const { keyShiftStore } = usePlaylistsService();
-  const semitones = useStore(keyShiftStore, shifts => shifts[item.id] ?? 0);
+  const shift = useStore(keyShiftStore, shifts => shifts[item.id]);
   const bandKey = getBandKey(item, song);
+  // A user who has already selected the key that the band then gets must not be moved twice.
+  const isBandKey = shift !== undefined && getSemitoneShift(bandKey, shift.key) === 0;
+  useEffect(() => {
+    if (isBandKey) keyShiftStore.setState({ [item.id]: undefined });
+  }, [isBandKey, item.id, keyShiftStore]);
 
   return useChartDisplay(song, {
     bandKey,
-    displayKey: semitones === 0 ? bandKey : transposeKey(bandKey, semitones, song.key),
-    setDisplayKey: key => keyShiftStore.setState({ [item.id]: getSemitoneShift(bandKey, key) }),
+    displayKey: shift && !isBandKey ? transposeKey(bandKey, shift.semitones, song.key) : bandKey,
+    setDisplayKey: key =>
+      keyShiftStore.setState({ [item.id]: { key, semitones: getSemitoneShift(bandKey, key) } }),
   });
 }
 
