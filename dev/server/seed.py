@@ -15,7 +15,7 @@ from kvinta.auth.passwords import PasswordHasher
 from kvinta.bands.models import MembershipRow, Role
 from kvinta.bands.schemas import Band, BandCreate
 from kvinta.bands.service import create_band
-from kvinta.database import Database
+from kvinta.command_line import begin_command_transaction
 from kvinta.playlists.service import PlaylistCollection
 from kvinta.schemas import ApiSchema
 from kvinta.shared_import.schemas import ChartFile
@@ -38,11 +38,9 @@ class SeedAccount(ApiSchema):
 
 def seed_database(database_url: str) -> None:
     """Do nothing if the database already has a user."""
-    engine = Database(database_url).engine
-    with Session(engine) as session, session.begin():
+    with begin_command_transaction(database_url) as session:
         if session.exec(select(UserRow).limit(1)).first() is None:
             _insert_seed_data(session)
-    engine.dispose()
 
 
 def _insert_seed_data(session: Session) -> None:

@@ -9,6 +9,7 @@ from pydantic.alias_generators import to_camel
 from kvinta.errors import ErrorCode
 
 MAX_NAME_LENGTH = 120
+MAX_SAFE_INTEGER = 2**53 - 1  # The largest integer that JavaScript represents exactly.
 
 
 class ApiSchema(BaseModel):

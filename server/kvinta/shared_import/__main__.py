@@ -3,19 +3,19 @@
 import sys
 
 from pydantic import ValidationError
-from sqlalchemy.exc import DBAPIError
-from sqlmodel import Session
 
-from kvinta.database import Database
+from kvinta.command_line import begin_command_transaction
 from kvinta.error_handlers import format_validation_error
 from kvinta.settings import DatabaseSettings, load_settings
-from kvinta.shared_import.schemas import ImportBatch, ImportReport
+from kvinta.shared_import.schemas import ImportBatch
 from kvinta.shared_import.service import import_shared_songs
 
 
 def main() -> None:
     settings = load_settings(DatabaseSettings)
-    report = store_batch(settings.database_url, read_batch())
+    batch = read_batch()
+    with begin_command_transaction(settings.database_url) as session:
+        report = import_shared_songs(session, batch, print_progress)
     for file in sorted(report.skipped_files, key=lambda file: file.path):
         print(f"Skipped {file.path}: {file.reason}")
     print(
@@ -31,20 +31,6 @@ def read_batch() -> ImportBatch:
         return ImportBatch.model_validate_json(sys.stdin.buffer.read())
     except ValidationError as error:
         sys.exit(f"Standard input is not an import batch ({format_validation_error(error)})")
-
-
-def store_batch(database_url: str, batch: ImportBatch) -> ImportReport:
-    engine = Database(database_url).engine
-    try:
-        with Session(engine) as session, session.begin():
-            return import_shared_songs(session, batch, print_progress)
-    except DBAPIError as error:
-        sys.exit(
-            "Nothing was imported. DATABASE_URL must name a reachable, migrated database "
-            f"({str(error.orig).splitlines()[0]})"
-        )
-    finally:
-        engine.dispose()
 
 
 def print_progress(stored_count: int, song_count: int) -> None:

@@ -14,6 +14,7 @@ from kvinta.shared_import.schemas import ChartFile, ImportBatch, ImportReport, S
 from kvinta.songs.models import IS_SHARED, SongRow
 from kvinta.songs.schemas import SongContent
 from kvinta.songs.service import get_shared_revision
+from kvinta.versioning.paging import generate_base_revision
 
 PROGRESS_INTERVAL_SONGS = 250
 
@@ -33,7 +34,8 @@ def import_shared_songs(
     rows = {row.id: row for row in session.exec(query)}
     stored_songs = {song_id: _convert_row(row) for song_id, row in rows.items()}
     matches = match_songs(songs, stored_songs)
-    revisions = count(get_shared_revision(session) + 1)
+    # Clients can hold a cursor although no shared song exists, after a restore from backup.
+    revisions = count((get_shared_revision(session) or generate_base_revision()) + 1)
 
     for stored_count, song in enumerate(songs, start=1):
         song_id = matches.get(song.path)

@@ -66,4 +66,8 @@ class RevisionPage(ApiSchema, Generic[ItemT]):
     items: list[ItemT]
     deleted_ids: list[UUID]
     revision: int = Field(description="The sinceRevision of the next request.")
+    min_revision: int = Field(
+        description="After the last page, a client's item with a lower `revision` is not on the "
+        "server: it was lost in a restore from backup."
+    )
     has_more: bool
