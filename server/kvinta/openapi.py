@@ -8,6 +8,7 @@ from pydantic.json_schema import models_json_schema
 from kvinta.api import create_api
 from kvinta.live.schemas import (
     LiveAck,
+    PositionCommand,
     PositionEvent,
     SessionReference,
     SessionUpdate,
@@ -19,6 +20,7 @@ from kvinta.realtime.schemas import BandChangedEvent, SocketAuth
 SOCKET_PAYLOADS = (
     BandChangedEvent,
     LiveAck,
+    PositionCommand,
     PositionEvent,
     ProjectorAuth,
     SessionReference,

@@ -11,8 +11,19 @@ from kvinta.live.deadlines import LEADER_TIMEOUT, build_takeover_condition, chec
 from kvinta.live.events import end_live_session, queue_session_updated
 from kvinta.live.models import LiveSessionRow, LiveState
 from kvinta.live.positions import store_position
-from kvinta.live.queries import build_live_session, lock_live_session
-from kvinta.live.schemas import LiveSession, PositionEvent, SessionReference, SessionUpdate
+from kvinta.live.queries import (
+    build_live_session,
+    get_leader_session_id,
+    get_playlist_item_id,
+    lock_live_session,
+)
+from kvinta.live.schemas import (
+    LiveSession,
+    PositionCommand,
+    PositionEvent,
+    SessionReference,
+    SessionUpdate,
+)
 from kvinta.projector.events import queue_slide
 from kvinta.realtime.band_events import queue_band_event
 from kvinta.users.models import UserRow
@@ -31,8 +42,9 @@ class LiveCommands:
         require_band_role(self._session, self._user.id, row.band_id, ALL_ROLES)
         return build_live_session(self._session, row)
 
-    def publish_position(self, event: PositionEvent) -> LiveSession:
+    def publish_position(self, command: PositionCommand) -> LiveSession:
         """An unknown `item_id` is accepted: the playlist edit that adds it can arrive later."""
+        event = self._complete_position(command)
         if live_session := store_position(self._session, self._login_id, event, self._now):
             return live_session
         # Raise the reason for the rejection. If there is none, `event.seq` is stale.
@@ -78,6 +90,17 @@ class LiveCommands:
     @cached_property
     def _user(self) -> UserRow:
         return get_login_user(self._session, self._login_id)
+
+    def _complete_position(self, command: PositionCommand) -> PositionEvent:
+        session_id = command.session_id or get_leader_session_id(self._session, self._user.id)
+        item_id = command.item_id
+        if item_id is None:
+            row = self._lock_as_leader(session_id)
+            _reject_ended_session(row)
+            item_id = get_playlist_item_id(self._session, row.playlist_id, command)
+        return PositionEvent.model_validate(
+            dict(command) | {"session_id": session_id, "item_id": item_id}
+        )
 
     def _lock_as_leader(self, session_id: UUID) -> LiveSessionRow:
         row = lock_live_session(self._session, session_id)

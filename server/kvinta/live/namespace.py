@@ -13,7 +13,13 @@ from kvinta.database import Database
 from kvinta.errors import NotAuthenticatedError, ValidationFailedError
 from kvinta.live.commands import LiveCommands
 from kvinta.live.deadlines import record_heartbeat
-from kvinta.live.schemas import LiveAck, LiveSession, PositionEvent, SessionReference, SessionUpdate
+from kvinta.live.schemas import (
+    LiveAck,
+    LiveSession,
+    PositionCommand,
+    SessionReference,
+    SessionUpdate,
+)
 from kvinta.realtime.band_events import get_login_room
 from kvinta.realtime.schemas import SocketAuth
 from kvinta.realtime.server import (
@@ -52,7 +58,7 @@ class MemberNamespace:
         self._server.on("connect", self._handle_connect)
         self._server.on("disconnect", self._handle_disconnect)
         self._register_command("join_session", SessionReference, LiveCommands.join_session)
-        self._register_command("position", PositionEvent, LiveCommands.publish_position)
+        self._register_command("position", PositionCommand, LiveCommands.publish_position)
         self._register_command("update_session", SessionUpdate, LiveCommands.update_session)
         self._register_command("end_session", SessionReference, LiveCommands.end_session)
         self._register_command("takeover", SessionReference, LiveCommands.take_over_session)

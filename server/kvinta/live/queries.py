@@ -6,9 +6,11 @@ from sqlmodel import Session, col, select
 
 from kvinta.bands.access import EDITOR_ROLES
 from kvinta.bands.models import MembershipRow
-from kvinta.errors import NotFoundError
+from kvinta.errors import NotFoundError, ValidationFailedError
 from kvinta.live.models import IS_LIVE, LiveSessionRow
-from kvinta.live.schemas import LivePosition, LiveSession
+from kvinta.live.schemas import LivePosition, LiveSession, PositionCommand
+from kvinta.playlists.models import PlaylistRow
+from kvinta.playlists.schemas import Playlist
 from kvinta.users.models import UserRow
 
 IS_LEADER_AN_EDITOR = (
@@ -34,6 +36,27 @@ def find_band_live_session(
 ) -> LiveSessionRow | None:
     query = select(LiveSessionRow).where(IS_LIVE, LiveSessionRow.band_id == band_id)
     return session.exec(query.with_for_update() if for_update else query).first()
+
+
+def get_leader_session_id(session: Session, leader_id: UUID) -> UUID:
+    query = select(LiveSessionRow.id).where(IS_LIVE, LiveSessionRow.leader_id == leader_id)
+    session_ids = session.exec(query).all()
+    if len(session_ids) != 1:
+        raise ValidationFailedError(
+            f"sessionId is required: user_id={leader_id} leads {len(session_ids)} live sessions"
+        )
+    return session_ids[0]
+
+
+def get_playlist_item_id(session: Session, playlist_id: UUID, position: PositionCommand) -> UUID:
+    playlist = Playlist.model_validate(session.get_one(PlaylistRow, playlist_id))
+    try:
+        return playlist.sections[position.section_idx].items[position.item_idx].id
+    except IndexError:
+        raise ValidationFailedError(
+            f"playlist_id={playlist_id} has no item at "
+            f"section_idx={position.section_idx}, item_idx={position.item_idx}"
+        ) from None
 
 
 def build_live_session(session: Session, row: LiveSessionRow) -> LiveSession:

@@ -6,10 +6,12 @@ from pydantic import AwareDatetime, Field
 
 from kvinta.live.models import LiveState
 from kvinta.playlists.schemas import MAX_ITEMS_PER_PLAYLIST, MAX_SECTIONS_PER_PLAYLIST
-from kvinta.schemas import ApiSchema, ErrorResponse
+from kvinta.schemas import MAX_SAFE_INTEGER, ApiSchema, ErrorResponse
 from kvinta.songs.schemas import SectionId
 
-MAX_SEQ = 2**53 - 1  # JavaScript's Number.MAX_SAFE_INTEGER.
+SequenceNumber = Annotated[int, Field(ge=0, le=MAX_SAFE_INTEGER)]
+SectionIndex = Annotated[int, Field(ge=0, lt=MAX_SECTIONS_PER_PLAYLIST)]
+ItemIndex = Annotated[int, Field(ge=0, lt=MAX_ITEMS_PER_PLAYLIST)]
 
 # The bounds keep time zone conversion and deadline arithmetic from overflowing.
 PlannedEnd = Annotated[
@@ -20,8 +22,8 @@ PlannedEnd = Annotated[
 class LivePosition(ApiSchema):
     """`itemId` identifies the playlist item. An edit of the playlist can outdate the indexes."""
 
-    section_idx: int = Field(ge=0, lt=MAX_SECTIONS_PER_PLAYLIST)
-    item_idx: int = Field(ge=0, lt=MAX_ITEMS_PER_PLAYLIST)
+    section_idx: SectionIndex
+    item_idx: ItemIndex
     item_id: UUID
     song_section_id: SectionId | None
 
@@ -64,7 +66,20 @@ class SessionReference(ApiSchema):
 
 
 class PositionEvent(LivePosition, SessionReference):
-    seq: int = Field(ge=0, le=MAX_SEQ)
+    seq: SequenceNumber
+
+
+class PositionCommand(ApiSchema):
+    """The `position` that a leader sends. Members receive it as a complete `PositionEvent`."""
+
+    seq: SequenceNumber
+    section_idx: SectionIndex
+    item_idx: ItemIndex
+    song_section_id: SectionId | None
+    session_id: UUID | None = Field(
+        default=None, description="By default the only live session that the user leads."
+    )
+    item_id: UUID | None = Field(default=None, description="By default the item at the indexes.")
 
 
 class SessionUpdate(SessionReference):
