@@ -35,5 +35,5 @@ def update_member(
 def remove_member(
     session: SessionDependency, user: CurrentUser, band_id: BandId, member_id: MemberId
 ) -> None:
-    """Anyone may remove themselves. Removing another admin revokes their open invites."""
+    """Anyone may remove themselves. Removing another member revokes their open invites."""
     service.remove_member(session, user.id, band_id, member_id)

@@ -80,11 +80,10 @@ def _delete_membership(session: Session, membership: MembershipRow) -> None:
 
 
 def _release_admin_role(session: Session, user_id: UUID, membership: MembershipRow) -> None:
-    if membership.role is not Role.ADMIN:
-        return
     _reject_last_admin(session, membership.band_id, membership.user_id)
     if membership.user_id != user_id:
-        # The former admin could otherwise regain the role with an invite of their own.
+        # A former admin, also one who demoted themselves earlier, could otherwise regain the
+        # role with an invite of their own.
         revoke_creator_invites(session, membership.band_id, membership.user_id)
 
 
