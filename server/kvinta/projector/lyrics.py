@@ -7,10 +7,12 @@ from collections.abc import Iterable
 BRACKET = re.compile(r"\[(?!:)[^\[\]]*[^\[\]:]\]")
 DIRECTIVE = re.compile(r"\{\s*[A-Za-z0-9_-]+(?:[\s:][^{}]*)?\}")
 REPEAT_COUNT = re.compile(r"\d ?x\b|\bx ?\d", re.IGNORECASE)
+TABLATURE = re.compile(r"^[A-Ha-h][#b]? ?[|:]{0,2}-[-\d]-|\|--|--\|")
 
 
 def extract_lyrics(chart_lines: Iterable[str]) -> list[str]:
-    return [text for text in map(_remove_markup, chart_lines) if _has_words(text)]
+    texts = map(_remove_markup, chart_lines)
+    return [text for text in texts if _has_words(text) and not TABLATURE.search(text)]
 
 
 def _remove_markup(chart_line: str) -> str:
