@@ -55,7 +55,8 @@ def _convert_exception(request: Request, exception: Exception) -> ApiError:
 
 def format_validation_error(error: RequestValidationError | ValidationError) -> str:
     """Name the fields but not their values, which can be passwords."""
-    return "; ".join(
-        f"{'.'.join(map(str, detail['loc']))}: {detail['msg']}"
-        for detail in error.errors()[:MAX_REPORTED_FIELD_COUNT]
-    )
+    messages = []
+    for detail in error.errors()[:MAX_REPORTED_FIELD_COUNT]:
+        field_path = ".".join(map(str, detail["loc"]))
+        messages.append(f"{field_path}: {detail['msg']}" if field_path else detail["msg"])
+    return "; ".join(messages)

@@ -1,6 +1,7 @@
 import logging
 
 import anyio
+from sqlalchemy.exc import OperationalError
 
 from kvinta.auth.service import find_revoked_login_ids
 from kvinta.clock import Clock
@@ -26,7 +27,9 @@ class LiveMonitor:
             await anyio.sleep(CHECK_INTERVAL_SECONDS)
             try:
                 await self.run_checks()
-            except Exception:  # The task must survive a database outage.
+            except OperationalError as error:  # A traceback per second would flood the log.
+                logger.warning("Live session checks cannot reach the database: %s", error.orig)
+            except Exception:  # The task must survive any failure.
                 logger.exception("Live session checks failed")
 
     async def run_checks(self) -> None:
