@@ -5,6 +5,7 @@ from uuid import UUID
 
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import make_url
 from sqlmodel import Session, delete
 
 from dev.server.mail import MemoryMailer
@@ -16,6 +17,7 @@ from kvinta.settings import Settings
 from kvinta.songs.models import IS_SHARED, SongRow
 from tests.clock import FakeClock
 from tests.factories import (
+    PASSWORD_HASH_ROUNDS,
     SECRET_KEY,
     create_band,
     create_folder,
@@ -23,23 +25,26 @@ from tests.factories import (
     create_note,
     create_playlist,
     create_song,
-    create_user_client,
-    generate_id,
     import_songs,
     list_shared_songs,
     parse_reset_code,
     post_reset_request,
 )
+from tests.route_requests import RouteVariables, build_request
+from tests.users import insert_user
 
 
 @pytest.fixture(scope="session")
 def server_url():
-    return os.environ.get("DATABASE_URL") or "postgresql://localhost/postgres"
+    url = make_url(os.environ.get("DATABASE_URL") or "postgresql://localhost/postgres")
+    # A temporary database needs no fsync at each commit.
+    url = url.update_query_dict({"options": "--synchronous_commit=off"})
+    return url.render_as_string(hide_password=False)
 
 
 @pytest.fixture(scope="session")
 def database_url(server_url):
-    """One database for the whole run. Each test creates its own users and bands."""
+    """One database for each pytest-xdist worker. Each test creates its own users and bands."""
     with create_temporary_database(server_url) as url:
         migrate_database(url)
         yield url
@@ -69,7 +74,7 @@ def create_test_app(database_url, mailer, clock):
         settings = Settings(
             database_url=database_url,
             secret_key=SECRET_KEY,
-            password_hash_rounds=4,
+            password_hash_rounds=PASSWORD_HASH_ROUNDS,
             redis_url=redis_url,
         )
         return create_app(settings, mailer, clock)
@@ -120,12 +125,12 @@ def request_reset_code(client, mailer):
 
 @pytest.fixture
 def admin(client):
-    return create_user_client(client)
+    return insert_user(client)
 
 
 @pytest.fixture
 def outsider(client):
-    return create_user_client(client)
+    return insert_user(client)
 
 
 @pytest.fixture
@@ -136,7 +141,7 @@ def band(admin):
 @pytest.fixture
 def add_member(client, session, band):
     def add_member_with_role(role):
-        user = create_user_client(client)
+        user = insert_user(client)
         session.add(MembershipRow(band_id=UUID(band["id"]), user_id=UUID(user.id), role=role))
         session.commit()
         return user
@@ -192,23 +197,21 @@ def invite(admin, band):
 
 
 @pytest.fixture
-def route_variables(band, song, note, folder, playlist, invite, add_member, request_reset_code):
-    user = add_member(Role.MEMBER)
-    return {
-        "$band_id": band["id"],
-        "$song_id": song["id"],
-        "$song_version_id": song["versionId"],
-        "$note_id": note["id"],
-        "$note_version_id": note["versionId"],
-        "$folder_id": folder["id"],
-        "$folder_version_id": folder["versionId"],
-        "$playlist_id": playlist["id"],
-        "$playlist_version_id": playlist["versionId"],
-        "$invite_code": invite["code"],
-        "$user_id": user.id,
-        "$email": user.email,
-        "$refresh_token": user.refresh_token,
-        "$reset_code": request_reset_code(user.email),
-        "$new_id": generate_id(),
-        "$new_email": f"{generate_id()}@example.com",
-    }
+def other_member(add_member):
+    return add_member(Role.MEMBER)
+
+
+@pytest.fixture
+def reset_code(other_member, request_reset_code):
+    return request_reset_code(other_member.email)
+
+
+@pytest.fixture
+def route_variables(request, band):
+    return RouteVariables(request.getfixturevalue)
+
+
+@pytest.fixture
+def route_request(route_name, route_variables):
+    """The valid request for the test's `route_name` parameter."""
+    return build_request(route_name, route_variables)

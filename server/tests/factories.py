@@ -1,6 +1,5 @@
 import re
 from datetime import UTC, datetime, timedelta
-from functools import cached_property, partialmethod
 from uuid import uuid4
 
 from kvinta.shared_import.schemas import ImportBatch
@@ -9,6 +8,7 @@ from kvinta.shared_import.service import import_shared_songs
 SECRET_KEY = "a-secret-key-that-only-the-tests-use"
 PASSWORD = "correct horse"
 NEW_PASSWORD = "battery staple"
+PASSWORD_HASH_ROUNDS = 4
 SECTION = {"id": "verse-1", "name": "Verse", "lineStart": 0, "lineEnd": 2}
 SONG_CONTENT = {
     "title": "Hello",
@@ -18,30 +18,6 @@ SONG_CONTENT = {
 }
 NOTE_CONTENT = {"lineIndex": 1, "lineText": "Hello world", "text": "Breathe here"}
 PLAYLIST_CONTENT = {"name": "Sunday", "date": "2027-01-10", "sections": []}
-
-
-class UserClient:
-    """Sends requests with one user's access token."""
-
-    def __init__(self, client, email, tokens):
-        self.client = client
-        self.email = email
-        self.access_token = tokens["accessToken"]
-        self.refresh_token = tokens["refreshToken"]
-
-    def request(self, method, path, **options):
-        headers = {"Authorization": f"Bearer {self.access_token}"} | options.pop("headers", {})
-        return self.client.request(method, path, headers=headers, **options)
-
-    get = partialmethod(request, "GET")
-    post = partialmethod(request, "POST")
-    put = partialmethod(request, "PUT")
-    patch = partialmethod(request, "PATCH")
-    delete = partialmethod(request, "DELETE")
-
-    @cached_property
-    def id(self):
-        return self.get("/users/me").json()["id"]
 
 
 def generate_id():
@@ -68,12 +44,6 @@ def build_signup(**overrides):
 
 def build_change(entity, **overrides):
     return {"versionId": generate_id(), "baseVersionId": entity["versionId"]} | overrides
-
-
-def create_user_client(client, **overrides):
-    signup = build_signup(**overrides)
-    tokens = client.post("/auth/signup", json=signup).raise_for_status().json()
-    return UserClient(client, signup["email"], tokens)
 
 
 def create_band(user):

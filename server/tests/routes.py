@@ -1,8 +1,6 @@
 """Every route with a valid request. The permission and invalid input tests run on this table."""
 
-import json
 from dataclasses import dataclass, field
-from urllib.parse import quote, urlencode
 
 from tests.factories import (
     NEW_PASSWORD,
@@ -14,14 +12,14 @@ from tests.factories import (
     generate_id,
 )
 
-# Fixture names, in the order of `Route.status_codes`. `client` sends no token, and `outsider`
-# is the only admin of another band. The note and the folder belong to `admin`.
-CALLERS = ("client", "outsider", "member", "leader", "admin")
+# Fixture names, in the order of `Route.status_codes`. `client` sends no token. The note and the
+# folder belong to `admin`.
+CALLERS = ("client", "other_band_admin", "member", "leader", "admin")
 
 
 @dataclass(frozen=True)
 class Route:
-    """A value that starts with `$` is a key of the `route_variables` fixture."""
+    """A value that starts with `$` is a key of `RouteVariables`."""
 
     status_codes: tuple
     path: dict = field(default_factory=dict)
@@ -117,31 +115,3 @@ ROUTES = {
     "POST /live-sessions": Route((401, 403, 403, 201, 201), body=LIVE_SESSION),
     "GET /bands/{id}/live-session": Route((401, 403, 200, 200, 200), BAND_PATH),
 }
-
-
-def build_request(route_name, variables):
-    def resolve_value(value):
-        if isinstance(value, dict):
-            return {name: resolve_value(field_value) for name, field_value in value.items()}
-        if isinstance(value, list):
-            return [resolve_value(item) for item in value]
-        return variables[value] if str(value).startswith("$") else value
-
-    route = ROUTES[route_name]
-    return resolve_value({"path": route.path, "query": route.query, "body": route.body})
-
-
-def send_request(caller, route_name, request):
-    """Encode `request` here, because the HTTP client refuses to send a lone surrogate."""
-    method, path_template = route_name.split()
-    path_values = {
-        name: quote(str(value), safe="", errors="surrogatepass")
-        for name, value in request["path"].items()
-    }
-    query = urlencode(request["query"], errors="surrogatepass")
-    return caller.request(
-        method,
-        f"{path_template.format(**path_values)}?{query}",
-        content=json.dumps(request["body"]) if request["body"] else None,
-        headers={"Content-Type": "application/json"},
-    )

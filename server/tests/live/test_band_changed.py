@@ -18,7 +18,8 @@ from tests.live.factories import (
     get_first_band,
     get_live_session,
 )
-from tests.routes import ROUTES, build_request, send_request
+from tests.route_requests import send_request
+from tests.routes import ROUTES
 
 CHANGING_ROUTES = {
     "PATCH /bands/{id}",
@@ -52,11 +53,11 @@ def end_membership(request, admin, band):
 
 @pytest.mark.parametrize("route_name", ROUTES)
 def test_only_changes_emit_band_changed(
-    connect_user, admin, member, band, route_variables, route_name
+    connect_user, admin, member, band, route_name, route_request
 ):
     socket = connect_user(member)
 
-    send_request(admin, route_name, build_request(route_name, route_variables))
+    send_request(admin, route_name, route_request)
 
     expected_payloads = [{"bandId": band["id"]}] if route_name in CHANGING_ROUTES else []
     assert socket.read_payloads("band_changed") == expected_payloads

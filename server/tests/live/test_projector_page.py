@@ -18,12 +18,19 @@ def build_page(static_directory):
 
 
 @pytest.mark.usefixtures("build_page")
-def test_page_is_public_and_has_a_strict_policy(client):
-    response = client.get("/projector?id=K7M4QX")
+def test_page_is_public(client):
+    assert client.get("/projector?id=K7M4QX").text == "<title>Kvinta</title>"
 
-    assert response.text == "<title>Kvinta</title>"
-    assert response.headers["Cache-Control"] == "no-cache"
-    policy = response.headers["Content-Security-Policy"]
+
+@pytest.mark.usefixtures("build_page")
+def test_page_is_revalidated_on_each_load(client):
+    assert client.get("/projector").headers["Cache-Control"] == "no-cache"
+
+
+@pytest.mark.usefixtures("build_page")
+def test_page_policy_allows_only_its_own_origin(client):
+    policy = client.get("/projector").headers["Content-Security-Policy"]
+
     sources = dict(directive.split(" ", 1) for directive in policy.split("; "))
     assert sources["default-src"] == "'none'"
     assert set(sources.values()) == {"'none'", "'self'"}

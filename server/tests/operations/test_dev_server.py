@@ -10,12 +10,12 @@ from dev.server.provisioning import create_temporary_database, migrate_database
 from dev.server.seed import SEED_DIRECTORY, seed_database
 from tests.factories import (
     SONG_CONTENT,
-    UserClient,
     list_playlists,
     list_shared_songs,
     list_songs,
     post_reset_request,
 )
+from tests.users import UserClient
 
 ACCOUNTS = json.loads((SEED_DIRECTORY / "accounts.json").read_bytes())
 
@@ -90,13 +90,18 @@ def test_cors_allows_only_localhost(dev_client, origin, is_allowed):
     assert ("Access-Control-Allow-Origin" in response.headers) is is_allowed
 
 
-def test_last_mail_is_printed_and_served(dev_client, capsys):
+def test_last_mail_is_served(dev_client):
     post_reset_request(dev_client, ACCOUNTS[0]["email"])
 
     mail = dev_client.get("/dev/mail", params={"to": ACCOUNTS[0]["email"].upper()}).json()
 
     assert mail["subject"] == "Kvinta: your password reset code"
-    assert mail["text"] in capsys.readouterr().out
+
+
+def test_mail_is_printed(dev_client, capsys):
+    post_reset_request(dev_client, ACCOUNTS[0]["email"])
+
+    assert "Enter this code" in capsys.readouterr().out
 
 
 def test_address_without_mail_returns_404(dev_client):

@@ -1,11 +1,38 @@
 import base64
+from typing import get_type_hints
 
 import pytest
+from pydantic import ValidationError
 
+from kvinta.api import ROUTERS
 from kvinta.body_limit import MAX_REQUEST_BODY_BYTES
 from tests.factories import get_error
-from tests.invalid_values import generate_field_variants
-from tests.routes import ROUTES, build_request, send_request
+from tests.invalid_values import generate_field_variants, generate_parameter_variants
+from tests.route_requests import send_request
+from tests.routes import ROUTES
+
+BODY_SCHEMAS = {
+    f"{method} {route.path}": get_type_hints(route.endpoint).get("body")
+    for router in ROUTERS
+    for route in router.routes
+    for method in route.methods
+}
+ROUTES_WITH_BODY = [name for name, route in ROUTES.items() if route.body]
+ROUTES_WITH_PARAMETERS = [name for name, route in ROUTES.items() if route.path or route.query]
+
+
+def select_distinct_bodies(schema, bodies):
+    """Of the bodies that fail validation with one message, and so get one response, keep one."""
+    valid_bodies = []
+    invalid_bodies_by_message = {}
+    for body in bodies:
+        try:
+            schema.model_validate(body)
+        except ValidationError as error:
+            invalid_bodies_by_message[error.errors()[0]["msg"]] = body
+        else:
+            valid_bodies.append(body)
+    return [*valid_bodies, *invalid_bodies_by_message.values()]
 
 
 def get_input_names(openapi, route_name):
@@ -26,7 +53,7 @@ def disable_rate_limits(monkeypatch):
 
 
 @pytest.fixture
-def roll_back_requests(app, route_variables, monkeypatch):
+def roll_back_requests(app, route_request, monkeypatch):
     """Keep codes and ids unused, or a request after the first success would be a no-op."""
     dialect = app.state.database.engine.dialect
     monkeypatch.setattr(dialect, "do_commit", dialect.do_rollback)
@@ -40,16 +67,22 @@ def test_table_covers_every_input(app, route_name):
 
 
 @pytest.mark.usefixtures("roll_back_requests")
-@pytest.mark.parametrize(
-    "route_name",
-    [name for name, route in ROUTES.items() if route.path or route.query or route.body],
-)
-def test_no_value_returns_500(admin, route_variables, route_name):
-    request = build_request(route_name, route_variables)
+@pytest.mark.parametrize("route_name", ROUTES_WITH_BODY)
+def test_no_body_value_returns_500(admin, route_name, route_request):
+    bodies = generate_field_variants(route_request["body"])
 
-    for part, fields in request.items():
-        for variant in generate_field_variants(fields):
-            response = send_request(admin, route_name, request | {part: variant})
+    for body in select_distinct_bodies(BODY_SCHEMAS[route_name], bodies):
+        response = send_request(admin, route_name, route_request | {"body": body})
+
+        assert response.status_code < 500, ascii(body)
+
+
+@pytest.mark.usefixtures("roll_back_requests")
+@pytest.mark.parametrize("route_name", ROUTES_WITH_PARAMETERS)
+def test_no_url_parameter_returns_500(admin, route_name, route_request):
+    for part in ("path", "query"):
+        for variant in generate_parameter_variants(route_request[part]):
+            response = send_request(admin, route_name, route_request | {part: variant})
 
             assert response.status_code < 500, ascii(variant)
 
@@ -76,9 +109,8 @@ def test_body_beyond_the_json_parser_limits_returns_422(admin, content):
     assert get_error(response) == (422, "validation_failed")
 
 
-@pytest.mark.parametrize("route_name", [name for name, route in ROUTES.items() if route.body])
-def test_every_body_has_the_size_limit(admin, route_variables, route_name):
-    request = build_request(route_name, route_variables)
-    request["body"]["padding"] = " " * MAX_REQUEST_BODY_BYTES
+@pytest.mark.parametrize("route_name", ROUTES_WITH_BODY)
+def test_every_body_has_the_size_limit(admin, route_name, route_request):
+    route_request["body"]["padding"] = " " * MAX_REQUEST_BODY_BYTES
 
-    assert get_error(send_request(admin, route_name, request)) == (413, "payload_too_large")
+    assert get_error(send_request(admin, route_name, route_request)) == (413, "payload_too_large")

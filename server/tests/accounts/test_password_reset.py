@@ -8,8 +8,6 @@ from kvinta.users.models import UserRow
 from tests.concurrency import WRITER_COUNT, repeat_concurrently
 from tests.factories import (
     NEW_PASSWORD,
-    UserClient,
-    create_user_client,
     get_error,
     list_folders,
     list_notes,
@@ -18,6 +16,7 @@ from tests.factories import (
     post_reset_confirmation,
     post_reset_request,
 )
+from tests.users import UserClient, create_user_client
 
 INVALID_RESET_CODE = (400, "invalid_reset_code")
 

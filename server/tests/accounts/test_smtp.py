@@ -19,11 +19,11 @@ from kvinta.main import create_app
 from kvinta.settings import Settings, SmtpSettings
 from tests.factories import (
     SECRET_KEY,
-    create_user_client,
     parse_reset_code,
     post_reset_confirmation,
     post_reset_request,
 )
+from tests.users import create_user_client
 
 HOST = "127.0.0.1"
 SECURITY_MODES = ["starttls", "tls"]

@@ -9,7 +9,6 @@ from tests.factories import (
     create_folder,
     create_note,
     create_song,
-    create_user_client,
     generate_id,
     get_error,
     list_songs,
@@ -20,6 +19,7 @@ from tests.factories import (
     put_note,
     update_song,
 )
+from tests.users import create_user_client
 
 
 def find_tables_containing(session, text):

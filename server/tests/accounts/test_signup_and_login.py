@@ -2,13 +2,8 @@ import unicodedata
 
 import pytest
 
-from tests.factories import (
-    UserClient,
-    build_signup,
-    create_user_client,
-    get_error,
-    post_login,
-)
+from tests.factories import build_signup, get_error, post_login
+from tests.users import UserClient, create_user_client
 
 
 def test_login_returns_tokens_of_the_same_user(client, admin):

@@ -93,3 +93,13 @@ def test_invites_stay_open_when_their_creator_leaves(admin, band, invite, add_me
     delete_member(admin, band, admin).raise_for_status()
 
     assert list_invites(other_admin, band) == [invite]
+
+
+def test_removal_of_a_former_admin_revokes_their_invites(admin, band, add_member):
+    former_admin = add_member(Role.ADMIN)
+    create_invite(former_admin, band, "admin")
+    demote_member(former_admin, band, former_admin).raise_for_status()
+
+    delete_member(admin, band, former_admin)
+
+    assert list_invites(admin, band) == []

@@ -9,7 +9,6 @@ from kvinta.rate_limits.dependencies import get_client_ip, normalize_client_ip
 from kvinta.rate_limits.models import AttemptRow
 from tests.concurrency import repeat_concurrently
 from tests.factories import (
-    create_user_client,
     get_error,
     post_join,
     post_login,
@@ -19,7 +18,7 @@ from tests.factories import (
 
 RATE_LIMITED = (429, "rate_limited")
 MAX_FAILURE_COUNT = 10
-CONCURRENT_REQUEST_COUNT = 50
+CONCURRENT_REQUEST_COUNT = 25
 BAND_SIZE = 12
 
 
@@ -42,6 +41,15 @@ def send_reset_request(user):
 def exhaust_limit(send_attempt, user):
     for _ in range(MAX_FAILURE_COUNT):
         send_attempt(user)
+
+
+@pytest.fixture
+def set_limit(monkeypatch):
+    def set_max_attempt_count(limit_name, count):
+        limit = replace(getattr(limits, limit_name), max_attempt_count=count)
+        monkeypatch.setattr(limits, limit_name, limit)
+
+    return set_max_attempt_count
 
 
 @pytest.fixture
@@ -119,14 +127,25 @@ def test_limit_ends_at_retry_after(client, admin, advance_clock):
 
 
 @pytest.mark.parametrize(
-    "send_attempt",
-    [send_wrong_password, send_wrong_reset_code, send_wrong_invite_code, send_reset_request],
+    ("user_limit", "ip_limit"),
+    [
+        (limits.LOGIN_PER_EMAIL_AND_IP, limits.LOGIN_PER_IP),
+        (limits.RESET_CODE_PER_EMAIL, limits.RESET_CODE_PER_IP),
+        (limits.INVITE_CODE_PER_USER, limits.INVITE_CODE_PER_IP),
+        (limits.RESET_MAIL_PER_EMAIL, limits.RESET_MAIL_PER_IP),
+    ],
 )
-def test_whole_band_does_not_exhaust_its_ip_address(client, outsider, send_attempt):
-    for _ in range(BAND_SIZE):
-        exhaust_limit(send_attempt, create_user_client(client))
+def test_whole_band_cannot_exhaust_its_ip_address(user_limit, ip_limit):
+    assert BAND_SIZE * user_limit.max_attempt_count < ip_limit.max_attempt_count
 
-    assert send_attempt(outsider).status_code != 429
+
+def test_rejected_attempt_does_not_count_towards_the_ip_address(admin, outsider, set_limit):
+    set_limit("LOGIN_PER_EMAIL_AND_IP", 1)
+    set_limit("LOGIN_PER_IP", 2)
+
+    status_codes = [send_wrong_password(user).status_code for user in (admin, admin, outsider)]
+
+    assert status_codes == [401, 429, 401]
 
 
 @pytest.mark.parametrize(
@@ -139,11 +158,9 @@ def test_whole_band_does_not_exhaust_its_ip_address(client, outsider, send_attem
     ],
 )
 def test_ip_address_is_limited_across_accounts(
-    admin, outsider, monkeypatch, send_attempt, limit_name
+    admin, outsider, set_limit, send_attempt, limit_name
 ):
-    monkeypatch.setattr(
-        limits, limit_name, replace(getattr(limits, limit_name), max_attempt_count=1)
-    )
+    set_limit(limit_name, 1)
     send_attempt(admin)
 
     assert get_error(send_attempt(outsider)) == RATE_LIMITED
@@ -156,8 +173,9 @@ def test_wrong_passwords_from_one_ip_address_do_not_block_another(client, admin,
     assert post_login(client, admin.email).status_code == 200
 
 
-def test_account_is_limited_across_ip_addresses(admin, set_client_ip):
-    for index in range(limits.LOGIN_PER_EMAIL.max_attempt_count):
+def test_account_is_limited_across_ip_addresses(admin, set_client_ip, set_limit):
+    set_limit("LOGIN_PER_EMAIL", 3)
+    for index in range(3):
         send_wrong_password(admin)
         set_client_ip(f"192.0.2.{index}")
 

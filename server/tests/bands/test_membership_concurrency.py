@@ -8,7 +8,6 @@ from kvinta.bands.models import Role
 from tests.concurrency import run_concurrently
 from tests.factories import (
     create_invite,
-    create_user_client,
     delete_member,
     get_roles,
     list_invites,
@@ -16,6 +15,7 @@ from tests.factories import (
     post_join,
     post_song,
 )
+from tests.users import create_user_client
 
 COMMIT_DELAY_SECONDS = 0.2
 

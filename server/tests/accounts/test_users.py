@@ -1,6 +1,7 @@
 import pytest
 
-from tests.factories import create_user_client, get_error
+from tests.factories import get_error
+from tests.users import create_user_client
 
 
 def test_new_user_has_default_preferences(admin):

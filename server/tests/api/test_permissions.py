@@ -9,7 +9,8 @@ from tests.factories import (
     list_playlists,
     list_songs,
 )
-from tests.routes import CALLERS, ROUTES, build_request, send_request
+from tests.route_requests import build_request, send_request
+from tests.routes import CALLERS, ROUTES
 
 
 def read_band_state(admin, band):
@@ -28,13 +29,17 @@ def other_band(outsider):
     return create_band(outsider)
 
 
-@pytest.mark.usefixtures("other_band")
+@pytest.fixture
+def other_band_admin(outsider, other_band):
+    return outsider
+
+
 @pytest.mark.parametrize("caller_name", CALLERS)
 @pytest.mark.parametrize("route_name", ROUTES)
-def test_route_enforces_its_roles(request, route_variables, route_name, caller_name):
+def test_route_enforces_its_roles(request, route_name, route_request, caller_name):
     caller = request.getfixturevalue(caller_name)
 
-    response = send_request(caller, route_name, build_request(route_name, route_variables))
+    response = send_request(caller, route_name, route_request)
 
     assert response.status_code == ROUTES[route_name].status_codes[CALLERS.index(caller_name)]
 
@@ -49,6 +54,7 @@ def test_table_covers_every_route(app):
     assert route_names == ROUTES.keys()
 
 
+@pytest.mark.usefixtures("song", "playlist", "invite", "other_member")
 @pytest.mark.parametrize(
     ("route_name", "variable", "foreign_variable", "expected_status_code"),
     [
@@ -76,10 +82,11 @@ def test_foreign_id_leaves_its_band_unchanged(
     expected_status_code,
 ):
     expected_state = read_band_state(admin, band)
-    variables = route_variables | {"$band_id": other_band["id"]}
-    variables[variable] = route_variables[foreign_variable]
+    foreign_id = route_variables[foreign_variable]
+    route_variables["$band_id"] = other_band["id"]
+    route_variables[variable] = foreign_id
 
-    response = send_request(outsider, route_name, build_request(route_name, variables))
+    response = send_request(outsider, route_name, build_request(route_name, route_variables))
 
     assert response.status_code == expected_status_code
     assert read_band_state(admin, band) == expected_state
