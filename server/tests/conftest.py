@@ -19,7 +19,6 @@ from tests.clock import FakeClock
 from tests.factories import (
     PASSWORD_HASH_ROUNDS,
     SECRET_KEY,
-    create_band,
     create_folder,
     create_invite,
     create_note,
@@ -30,8 +29,8 @@ from tests.factories import (
     parse_reset_code,
     post_reset_request,
 )
+from tests.inserts import insert_band, insert_user
 from tests.route_requests import RouteVariables, build_request
-from tests.users import insert_user
 
 
 @pytest.fixture(scope="session")
@@ -134,8 +133,8 @@ def outsider(client):
 
 
 @pytest.fixture
-def band(admin):
-    return create_band(admin)
+def band(session, admin):
+    return insert_band(session, admin)
 
 
 @pytest.fixture
