@@ -26,7 +26,11 @@ export function BandList({ activeBandId, onSelect }: BandListProps): ReactElemen
         <ListRow
           key={band.id}
           leading={<Avatar name={band.name} />}
-          title={band.name}
+          title={
+            <AppText variant="itemTitle" numberOfLines={2}>
+              {band.name}
+            </AppText>
+          }
           subtitle={
             band.isLive ? (
               <AppText variant="caption" color="accent">

@@ -24,7 +24,7 @@ const DRAG_OPTIONS = {
   dragActivationDelay: 0,
   dragActivationFailOffset: 48,
   activeItemScale: 1.02,
-  inactiveItemOpacity: 0.7,
+  inactiveItemOpacity: 1,
   activationAnimationDuration: durationsMs.short,
   dropAnimationDuration: durationsMs.medium,
   itemEntering: null,

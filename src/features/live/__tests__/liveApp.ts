@@ -84,7 +84,11 @@ export async function renderFollower(overrides: Partial<LiveSession> = {}, role:
   await pressButton('Join');
   const publishPosition = (seq: number, itemIdx: number, sectionId: string) =>
     runAction(() =>
-      app.liveServer.emit('position', { sessionId, seq, ...createPosition(itemIdx, sectionId) }),
+      app.liveServer.emit('position', {
+        sessionId: SESSION_ID,
+        seq,
+        ...createPosition(itemIdx, sectionId),
+      }),
     );
   return { ...app, publishPosition };
 }

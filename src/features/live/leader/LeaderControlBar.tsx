@@ -34,7 +34,7 @@ export function LeaderControlBar({
           />
         </PagerButtons>
       </View>
-      <View style={[styles.row, styles.session]}>
+      <View style={[styles.row, isSingleRow ? styles.inlineSession : styles.session]}>
         <SessionButtons joined={joined} />
       </View>
     </View>
@@ -50,5 +50,6 @@ const useStyles = createThemedStyles(colors => ({
   },
   row: { flexDirection: 'row', alignItems: 'center' },
   sections: { paddingVertical: spacing.xs },
+  inlineSession: { gap: spacing.sm },
   session: { justifyContent: 'space-around' },
 }));
