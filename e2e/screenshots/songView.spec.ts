@@ -8,7 +8,7 @@ const SONG_FIELDS = {
   bpm: 72,
   timeSignature: '3/4',
   body: `{section: Intro}
-[G] [D/F#] [Em7] [C]
+[G] [D/F#] [Em7] [C] (2x)
 {section: Verse 1}
 The [G]morning [G7]light is [C]on the [G]water,
 the night is [Em]far be[D]hind,

@@ -36,6 +36,14 @@ export type DisplayChart = Chart<DisplaySegment>;
 
 type ChordFormatter = (chord: Chord) => LabelPart[];
 
+const BAR_AND_REPEAT_MARKS = /^[\s\d|/:.,()x×–-]*$/;
+
+/** True for `[G] [D]` and for `| [G] | [D] | 2x`. */
+export function isChordOnlyLine(segments: DisplaySegment[]): boolean {
+  const hasChords = segments.some(segment => segment.label.length > 0);
+  return hasChords && segments.every(segment => BAR_AND_REPEAT_MARKS.test(segment.text));
+}
+
 /** The key whose shapes are played with the capo on. */
 export function getShapeKey({ displayKey, capo, writtenKey }: DisplayOptions): string {
   return capo === 0 ? displayKey : transposeKey(displayKey, -capo, writtenKey);
@@ -81,8 +89,7 @@ function createLabel(tokens: readonly BracketToken[], formatChord: ChordFormatte
 function removeChords(lineIndex: number, segments: ChartSegment[]): DisplayLine[] {
   const lyrics = segments.map(segment => segment.text).join('');
   const hasChords = segments.some(segment => segment.tokens.length > 0);
-  const isInstrumental = hasChords && /^[\s\d|/:.,()x×–-]*$/.test(lyrics);
-  if (isInstrumental) return [];
+  if (hasChords && BAR_AND_REPEAT_MARKS.test(lyrics)) return [];
   const text = lyrics.replace(/\s+/g, ' ').trim();
   return [{ type: 'lyrics', lineIndex, segments: [{ label: [], text }] }];
 }

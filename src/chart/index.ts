@@ -20,6 +20,7 @@ export {
   type Key,
 } from './keys';
 export {
+  ACCIDENTAL_SIGNS,
   formatNoteName,
   SEMITONES_PER_OCTAVE,
   spellPitch,

@@ -11,6 +11,7 @@ export interface Note {
 }
 
 export const SEMITONES_PER_OCTAVE = 12;
+export const ACCIDENTAL_SIGNS: Record<Accidentals, string> = { sharps: '#', flats: 'b' };
 
 /** Regular expression source that matches every text that `parseNote` accepts. */
 export const NOTE_PATTERN = '[AaEe]s|[CDFGHBcdfghb]es|[AC-Hac-h]is|[A-Ha-h][#b♯♭]?';

@@ -47,6 +47,7 @@ const REPEAT_INSTRUCTION = /^[([]?(?:repeat|opakuj|opakova[tť]) ([^()[\]]{1,30}
 // Only a count may follow the verb, because `(repeat the sounding joy)` is a lyric.
 const REPEAT_REMARK =
   /^\(((?:repeat|opakuj|opakova[tť])(?: (?:once|twice|\w+ times|\S+krát|\d ?[x×]|[x×] ?\d))?)\)$/i;
+const COPYRIGHT_LINE = /^(?:CCLI |© ?\d{4})/;
 const COUNT_BEFORE_LABEL = /^(\d ?[x×]) (.{1,30})$/;
 const COMMENT_AFTER_LABEL = /^(\D.{2,20}) \((\p{L}{4}[\p{L}\d ,]{0,40})\):?$/u;
 
@@ -121,6 +122,7 @@ export function readSourceLine(text: string, language: ChartLanguage): SourceLin
 
   const [, remark] = REPEAT_REMARK.exec(line) ?? [];
   if (remark) return readComment(remark, language);
+  if (COPYRIGHT_LINE.test(line)) return readComment(line, language);
 
   const directive = parseDirective(line);
   return directive

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import type { Folder, Song } from '../../api';
-import { EmptyState, Icon, SectionLabel } from '../../components';
+import { EmptyState, Icon, ScreenTitle, SectionLabel } from '../../components';
 import { useActiveBand, useBands } from '../bands';
 import { SongRow, useSongsByIds } from '../songs';
 import { useChildFolders } from './contexts';
@@ -37,13 +37,18 @@ export function FolderContents({
     return bands?.find(band => band.id === bandId)?.name ?? t('songs.sources.shared');
   }
 
+  const title = <ScreenTitle title={folder.name} subtitle={t('library.privateHint')} />;
+
   if (childFolders.length === 0 && songs.length === 0) {
     return (
-      <EmptyState
-        icon={FolderOpen}
-        title={t('library.emptyFolderTitle')}
-        message={t('library.emptyFolderMessage')}
-      />
+      <>
+        {title}
+        <EmptyState
+          icon={FolderOpen}
+          title={t('library.emptyFolderTitle')}
+          message={t('library.emptyFolderMessage')}
+        />
+      </>
     );
   }
   return (
@@ -52,6 +57,7 @@ export function FolderContents({
       keyExtractor={song => song.id}
       ListHeaderComponent={
         <>
+          {title}
           {childFolders.length > 0 && <SectionLabel>{t('library.folders')}</SectionLabel>}
           {childFolders.map(child => (
             <FolderRow key={child.id} folder={child} onPress={() => onFolderPress(child.id)} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Folder } from '../../api';
-import { Button, ScreenHeader, ScreenTitle, useErrorToast } from '../../components';
+import { Button, ScreenHeader, useErrorToast } from '../../components';
 import { sizes, spacing } from '../../theme';
 import { AddSongsButton } from './AddSongsButton';
 import { useFolders, useFoldersService } from './contexts';
@@ -41,7 +41,6 @@ export function FolderView({
         <NewFolderButton variant="plain" parentId={folder.id} />
         <FolderMenu folder={folder} onRemoveSongs={() => setIsRemovingSongs(true)} />
       </ScreenHeader>
-      <ScreenTitle title={folder.name} subtitle={t('library.privateHint')} />
       <FolderContents
         folder={folder}
         isRemovingSongs={isRemovingSongs}

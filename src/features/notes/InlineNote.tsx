@@ -31,7 +31,12 @@ export const InlineNote = memo(function InlineNote({
   const textSize = useUser(user => user.textSize);
   const fontSize = Math.max(MIN_FONT_SIZE, Math.round(textSize * FONT_SIZE_RATIO));
   const lineHeight = Math.round(fontSize * LINE_HEIGHT_RATIO);
-  const slop = Math.max(0, (sizes.compactTouchTarget - lineHeight) / 2 - spacing.xs);
+  // The padding makes a full touch target, and the negative margin keeps the chart compact.
+  const paddingVertical = Math.max(
+    spacing.xs,
+    Math.ceil((sizes.compactTouchTarget - lineHeight) / 2),
+  );
+  const targetStyle = { paddingVertical, marginVertical: spacing.xs - paddingVertical };
   const isLineRemoved = lineIndex === null && note.lineIndex !== null;
   const pressStartXRef = useRef(0);
 
@@ -46,10 +51,9 @@ export const InlineNote = memo(function InlineNote({
       testID={lineIndex === null ? 'songNote' : 'lineNote'}
       role="button"
       accessibilityHint={t('notes.editHint')}
-      hitSlop={{ top: slop, bottom: slop }}
       onPressIn={({ nativeEvent }) => (pressStartXRef.current = nativeEvent.pageX)}
       onPress={handlePress}
-      style={({ pressed }) => [styles.note, pressed && styles.pressed]}
+      style={({ pressed }) => [styles.note, targetStyle, pressed && styles.pressed]}
     >
       <View style={[styles.icon, { height: lineHeight }]}>
         <Icon source={Lock} color="textSecondary" size={fontSize - 1} />
@@ -69,7 +73,7 @@ export const InlineNote = memo(function InlineNote({
 });
 
 const styles = StyleSheet.create({
-  note: { flexDirection: 'row', gap: spacing.sm, paddingVertical: spacing.xs },
+  note: { flexDirection: 'row', gap: spacing.sm },
   pressed: { opacity: opacities.pressed },
   icon: { justifyContent: 'center' },
 });

@@ -141,3 +141,9 @@ it.each([
 ])('imports the line %s as %s', (line, expectedLine) => {
   expect(importBody(`[G]la\n${line}`)).toContain(`[G]la\n${expectedLine}`);
 });
+
+it('makes no verse of a copyright footer', () => {
+  expect(importBody('[G]la\n\nCCLI Song # 1234\n© 2020 Anna')).toBe(
+    '{section: Verse 1}\n[G]la\n{comment: CCLI Song # 1234}\n{comment: © 2020 Anna}',
+  );
+});

@@ -119,6 +119,12 @@ describe('the song menu', () => {
   });
 });
 
+it('shows the bar lines and the repeat count of a chord-only line among its chords', async () => {
+  await renderSongView({ songs: [createSong({ body: '| [G], [D] | 2x' })] });
+
+  expect(getChordTexts()).toEqual(['|', 'G', 'D', '| 2x']);
+});
+
 it('holds the wake lock until the song is closed', async () => {
   const { platform } = await renderSongView();
   expect(platform.wakeLock.isHeld()).toBe(true);

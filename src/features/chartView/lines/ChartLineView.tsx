@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
-import type { DisplayLine, Notation } from '../../../chart';
+import { type DisplayLine, isChordOnlyLine, type Notation } from '../../../chart';
 import type { ChartStyles } from './chartStyles';
 import { ChordOnlyLine } from './ChordOnlyLine';
 import { KeyChangeMarker } from './KeyChangeMarker';
 import { LyricWord } from './LyricWord';
-import { createWrapUnits, hasLyrics } from './wrapUnits';
+import { createWrapUnits } from './wrapUnits';
 
 interface ChartLineViewProps {
   line: DisplayLine;
@@ -23,7 +23,7 @@ export function ChartLineView({ line, notation, styles }: ChartLineViewProps): R
     case 'keyChange':
       return <KeyChangeMarker newKey={line.key} notation={notation} keyStyle={styles.chord} />;
     case 'lyrics':
-      if (!hasLyrics(line.segments)) {
+      if (isChordOnlyLine(line.segments)) {
         return <ChordOnlyLine segments={line.segments} styles={styles} />;
       }
       return (

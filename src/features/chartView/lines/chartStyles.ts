@@ -53,7 +53,7 @@ export function createChartStyles(textSize: number, colors: Colors): ChartStyles
   return StyleSheet.create<ChartStyles>({
     // The padding indents every row, and `firstUnit` pulls the first row back out.
     line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', paddingLeft: indent },
-    chordOnlyLine: { columnGap: Math.round(chordSize * 1.4) },
+    chordOnlyLine: { columnGap: Math.round(chordSize * 1.2) },
     firstUnit: { marginLeft: -indent },
     blankLine: { height: Math.round(textSize * 0.75) },
     word: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', maxWidth: '100%' },

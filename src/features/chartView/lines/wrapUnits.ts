@@ -19,10 +19,6 @@ export function preserveTrailingSpace(text: string): string {
   return text.replace(/ $/, NON_BREAKING_SPACE);
 }
 
-export function hasLyrics(segments: DisplaySegment[]): boolean {
-  return segments.some(segment => segment.text.trim() !== '');
-}
-
 /** Splits lyrics into words. Short words under the label stay joined, so it opens no gap. */
 function splitWords({ label, text }: DisplaySegment): string[] {
   const labelLength = label.reduce((sum, part) => sum + part.text.length, 0);

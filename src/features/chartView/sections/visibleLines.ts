@@ -1,6 +1,10 @@
-import type { DisplayChart, DisplayLine, DisplaySection } from '../../../chart';
+import {
+  type DisplayChart,
+  type DisplayLine,
+  type DisplaySection,
+  isChordOnlyLine,
+} from '../../../chart';
 import { MIN_ROW_HEIGHTS_EM } from '../lines/chartStyles';
-import { hasLyrics } from '../lines/wrapUnits';
 import { MIN_HEADING_HEIGHT_PT } from './SectionHeading';
 
 export interface LineRange {
@@ -24,7 +28,7 @@ function getMinHeightEm(line: DisplayLine): number {
   if (line.type !== 'lyrics') return 0;
   const { chords, lyrics } = MIN_ROW_HEIGHTS_EM;
   const hasChords = line.segments.some(segment => segment.label.length > 0);
-  return (hasChords ? chords : 0) + (hasLyrics(line.segments) ? lyrics : 0);
+  return (hasChords ? chords : 0) + (isChordOnlyLine(line.segments) ? 0 : lyrics);
 }
 
 function listRows({ name, lineStart, lines }: DisplaySection, fontSizePt: number): Row[] {

@@ -8,14 +8,14 @@ import { spacing } from '../../../theme';
 import type { ChartDisplay } from '../useChartDisplay';
 import { CapoControl } from './CapoControl';
 import { NoteNamesRow } from './NoteNamesRow';
+import { SpellingRow } from './SpellingRow';
 import { TextSizeRow } from './TextSizeRow';
 
 const MODES = ['chords', 'numbers', 'lyrics'] as const;
-const SPELLINGS = ['byKey', 'sharps', 'flats'] as const;
 
 export function DisplaySettings({ display }: { display: ChartDisplay }): ReactElement {
   const { t } = useTranslation();
-  const { displayKey, writtenKey, mode, notation, spelling } = display.options;
+  const { displayKey, writtenKey, mode, notation } = display.options;
   const defaultKey = display.bandKey ?? writtenKey;
   const resetLabelKey = display.bandKey ? 'chartView.resetToBandKey' : 'chartView.resetKey';
   return (
@@ -29,12 +29,7 @@ export function DisplaySettings({ display }: { display: ChartDisplay }): ReactEl
       />
       <NoteNamesRow />
       <View style={styles.songSettings}>
-        <SettingsChoiceRow
-          label={t('chartView.spelling')}
-          options={SPELLINGS.map(value => ({ value, label: t(`chartView.spellings.${value}`) }))}
-          value={spelling}
-          onChange={display.setSpelling}
-        />
+        <SpellingRow display={display} />
         <SettingsRow label={t('chartView.capo')}>
           <CapoControl display={display} />
         </SettingsRow>

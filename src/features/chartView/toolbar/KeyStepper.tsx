@@ -4,12 +4,12 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { formatKey, transposeKey } from '../../../chart';
 import { AppText, Icon, IconButton } from '../../../components';
-import { sizes } from '../../../theme';
 import type { ChartDisplay } from '../useChartDisplay';
+import { useIsNarrowWindow } from '../useIsNarrowWindow';
 import { ToolbarButton } from './ToolbarButton';
 
 interface KeyStepperProps {
@@ -32,7 +32,7 @@ export function KeyStepper({
   const { t } = useTranslation();
   const { displayKey, writtenKey, notation } = display.options;
   const keyName = formatKey(displayKey, notation);
-  const isNarrow = useWindowDimensions().width <= sizes.narrowScreenWidth;
+  const isNarrow = useIsNarrowWindow();
   const { width, fontSize } = KEY_BUTTON_SIZES[isNarrow ? 'narrow' : 'regular'];
 
   function stepKey(semitones: number): void {

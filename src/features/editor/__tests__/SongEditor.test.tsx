@@ -38,13 +38,11 @@ it('opens the details when the BPM is out of range', async () => {
   expect(await screen.findByText('Use 30 to 300.')).toBeOnTheScreen();
 });
 
-it('saves the details and moves no chord when the key changes', async () => {
+it('saves the details', async () => {
   const { http } = await renderNewSong('{section: A}\n[G]blue door');
   await pressControl(/Details/);
   await changeText('Author', ' Eva ');
   await changeText('BPM', '72');
-  await pressControl('Minor', 'radio');
-  await pressControl('Bm', 'radio');
   await pressControl('6/8', 'radio');
   await pressControl('Done');
 
@@ -53,10 +51,21 @@ it('saves the details and moves no chord when the key changes', async () => {
   expect(getRequestBody(http, 'POST /songs')).toMatchObject({
     author: 'Eva',
     bpm: 72,
-    key: 'Bm',
     timeSignature: '6/8',
-    body: '{section: A}\n[G]blue door',
   });
+});
+
+it('moves no chord when the key changes', async () => {
+  const body = '{section: A}\n[G]blue door';
+  const { http } = await renderNewSong(body);
+  await pressControl(/Details/);
+  await pressControl('Minor', 'radio');
+  await pressControl('Bm', 'radio');
+  await pressControl('Done');
+
+  await pressControl('Save');
+
+  expect(getRequestBody(http, 'POST /songs')).toMatchObject({ key: 'Bm', body });
 });
 
 it('undoes a conversion except in the fields edited since', async () => {

@@ -43,24 +43,27 @@ it("writes a tapped chord in the song's notation", async () => {
   expect(await readBody()).toBe(`${TAG}blue [Hm]door`);
 });
 
-it('changes one chord of a bracket and nudges the bracket', async () => {
+it('changes one chord of a bracket', async () => {
   await renderVisualTab({ body: `${TAG}[C G 2x]blue` });
   await pressControls('Edit chord C G 2x');
   await screen.findByText('Root');
 
   for (const name of ['A', 'Suffix', 'm7', 'Bass', 'E']) await pressControl(name, 'radio');
-  await pressControls('Move one character right', 'Done');
+  await pressControls('Done');
 
-  expect(await readBody()).toBe(`${TAG}b[Am7/E G 2x]lue`);
+  expect(await readBody()).toBe(`${TAG}[Am7/E G 2x]blue`);
 });
 
-it('moves and removes chords without a drag', async () => {
-  await renderVisualTab({ body: `${TAG}[G]blue [D]sky\ndoor` });
+it.each([
+  ['nudges', ['Move one character right', 'Done'], 'b[G]lue\ndoor'],
+  ['moves', ['Move to another syllable', 'door'], 'blue\n[G]door'],
+  ['removes', ['Remove chord'], 'blue\ndoor'],
+])('%s a chord without a drag', async (_action, controlNames, expectedLines) => {
+  await renderVisualTab({ body: `${TAG}[G]blue\ndoor` });
 
-  await pressControls('Edit chord G', 'Move to another syllable', 'door');
-  await pressControls('Edit chord D', 'Remove chord');
+  await pressControls('Edit chord G', ...controlNames);
 
-  expect(await readBody()).toBe(`${TAG}blue sky\n[G]door`);
+  expect(await readBody()).toBe(TAG + expectedLines);
 });
 
 it('makes a song with a chord-only intro', async () => {

@@ -31,6 +31,8 @@ interface DraggableProps extends PropsWithChildren {
   getItem: () => DragItem;
   /** Must offer what the drag does, for screen readers. */
   onPress: () => void;
+  /** The drag leaves the button in its position, so the button is not dimmed. */
+  dragsCopy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +42,7 @@ export function Draggable({
   axis,
   getItem,
   onPress,
+  dragsCopy = false,
   style,
   children,
 }: DraggableProps): ReactElement {
@@ -89,7 +92,11 @@ export function Draggable({
         role="button"
         aria-label={label}
         onPress={handlePress}
-        style={({ pressed }) => [style, pressed && styles.pressed, isDragging && styles.dragging]}
+        style={({ pressed }) => [
+          style,
+          pressed && !isDragging && styles.pressed,
+          isDragging && !dragsCopy && styles.dragging,
+        ]}
       >
         {children}
       </Pressable>

@@ -80,22 +80,19 @@ export const CellColumnView = memo(function CellColumnView({
 }, arePropsEqual);
 
 const CONNECTOR_GAP_PT = 3;
-const CHIP_GAP_PT = 4;
-const CHIP_RIGHT_PADDING_PT = sizes.compactTouchTarget - CHIP_HEIGHT_PT - spacing.xs;
 
 const useStyles = createThemedStyles(colors => ({
   column: { maxWidth: '100%' },
-  // The padding makes a full touch target, and the negative margins keep it out of the layout.
+  // Sets the column's minimum width, but overlaps the top padding of the cells.
   chord: {
     alignSelf: 'flex-start',
     maxWidth: '100%',
     height: sizes.compactTouchTarget,
     justifyContent: 'flex-end',
-    padding: spacing.xs,
-    paddingRight: CHIP_RIGHT_PADDING_PT,
+    minWidth: sizes.compactTouchTarget,
+    paddingRight: spacing.xs,
+    paddingBottom: spacing.xs,
     marginTop: -spacing.xs,
-    marginLeft: -spacing.xs,
-    marginRight: CHIP_GAP_PT - CHIP_RIGHT_PADDING_PT,
     marginBottom: spacing.xs - sizes.compactTouchTarget,
     zIndex: 1,
   },

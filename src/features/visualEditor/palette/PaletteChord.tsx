@@ -21,6 +21,7 @@ export const PaletteChord = memo(function PaletteChord({
   const item: ChordItem = { type: 'chord', label, content, source: null };
   return (
     <Draggable
+      dragsCopy
       axis="vertical"
       label={t('editor.insertChord', { chord: label })}
       getItem={() => item}

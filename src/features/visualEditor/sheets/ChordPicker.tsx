@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import {
+  ACCIDENTAL_SIGNS,
   type Accidentals,
   type Chord,
   formatChord,
@@ -28,7 +29,6 @@ const DEFAULT_CHORD: Chord = {
   extension: '',
   bass: null,
 };
-const ACCIDENTAL_SIGNS = { sharps: '#', flats: 'b' } as const;
 
 /** Changes the root, suffix or bass of one chord of a bracket. The rest of the bracket stays. */
 export function ChordPicker({ text, songKey, onChange }: ChordPickerProps): ReactElement {
