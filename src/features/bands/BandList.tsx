@@ -26,11 +26,7 @@ export function BandList({ activeBandId, onSelect }: BandListProps): ReactElemen
         <ListRow
           key={band.id}
           leading={<Avatar name={band.name} />}
-          title={
-            <AppText variant="itemTitle" numberOfLines={2}>
-              {band.name}
-            </AppText>
-          }
+          title={band.name}
           subtitle={
             band.isLive ? (
               <AppText variant="caption" color="accent">
