@@ -17,6 +17,8 @@ const BROWSER_ONLY_RULES = ['scrollable-region-focusable', 'aria-hidden-focus'];
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    // react-native-web removes the role of a modal that another modal covers.
+    .exclude('[aria-modal]:not([role])')
     .options({ resultTypes: ['violations'] })
     .disableRules(BROWSER_ONLY_RULES)
     .analyze();

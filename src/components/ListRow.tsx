@@ -30,7 +30,7 @@ export function ListRow({
     <View style={[styles.content, hasSubtitle && styles.twoLineContent]}>
       {leading}
       <View style={layoutStyles.fill}>
-        <AppText variant="itemTitle" numberOfLines={hasSubtitle ? 1 : 2}>
+        <AppText variant="itemTitle" numberOfLines={2}>
           {title}
         </AppText>
         {hasSubtitle && (
