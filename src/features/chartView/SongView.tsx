@@ -1,7 +1,8 @@
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
 
 import type { Song } from '../../api';
 import { Screen } from '../../components';
+import { durationsMs } from '../../theme';
 import { NoteSheetsProvider } from '../notes';
 import { ChartHeader } from './ChartHeader';
 import { ChartView } from './ChartView';
@@ -9,6 +10,7 @@ import { useChartPreferences, useChartPreferencesService } from './contexts';
 import { SongViewHeader } from './SongViewHeader';
 import { ChartToolbar } from './toolbar/ChartToolbar';
 import { useChartDisplay } from './useChartDisplay';
+import { useDebouncedValue } from './useDebouncedValue';
 import { useStoredKeySelection } from './useStoredKeySelection';
 
 interface SongViewProps {
@@ -23,13 +25,13 @@ export function SongView({ song, onBack, onEdit }: SongViewProps): ReactElement 
   const keySelection = useStoredKeySelection(song);
   const display = useChartDisplay(song, keySelection);
   const { options } = display;
-  // The header shows no key, so it can render after a key tap is painted.
-  const deferredOptions = useDeferredValue(options);
+  // The header shows no key, so it renders after the song icon's rotation.
+  const delayedOptions = useDebouncedValue(options, durationsMs.long);
 
   return (
     <NoteSheetsProvider>
       <Screen isFullWidth hasBottomInset={false}>
-        <SongViewHeader song={song} options={deferredOptions} onBack={onBack} onEdit={onEdit} />
+        <SongViewHeader song={song} options={delayedOptions} onBack={onBack} onEdit={onEdit} />
         <ChartView
           song={song}
           options={options}

@@ -6,10 +6,10 @@ import { durationsMs, useColors } from '../../../theme';
 import type { ChartNotes } from '../../notes';
 import { createChartStyles } from '../lines/chartStyles';
 import type { SetRowHeight } from '../scroll/scrollController';
+import { useDebouncedValue } from '../useDebouncedValue';
 import { ChartSectionView } from './ChartSectionView';
 import { isPlayableSection } from './sectionFocus';
-import { useDebouncedValue } from './useDebouncedValue';
-import { type ChartViewport, getVisibleLineRange } from './visibleLines';
+import { type ChartViewport, getVisibleLineRange, mergeVisibleLines } from './visibleLines';
 
 interface ChartSectionsProps {
   chart: Chart;
@@ -22,10 +22,10 @@ interface ChartSectionsProps {
   onSectionPress?: (sectionId: string) => void;
 }
 
-// Leaves the frames of the song icon's rotation, and of a quick next tap, to the visible sections.
+// Leaves the frames of the song icon's rotation, and of a quick next tap, to the visible lines.
 const OFFSCREEN_DELAY_MS = durationsMs.long;
 
-/** Updates the visible sections first, so a key tap is painted as fast in a long song. */
+/** Updates the visible lines first, so a key tap is painted as fast in a long song. */
 export function ChartSections({
   chart,
   options,
@@ -47,17 +47,19 @@ export function ChartSections({
     [chart, options, styles],
   );
   const delayed = useDebouncedValue(current, OFFSCREEN_DELAY_MS);
+  const offscreen = delayed.chart === chart ? delayed : current;
   const range = getVisibleLineRange(current, viewport);
 
   const sectionViews = current.sections.map((section, index) => {
     const isVisible =
       section.lineEnd > range.firstLineIndex && section.lineStart <= range.lastLineIndex;
-    const source = isVisible || delayed.chart !== chart ? current : delayed;
+    const source = isVisible ? current : offscreen;
+    const offscreenSection = offscreen.sections[index] ?? section;
     const isActive = section.id === activeSectionId;
     return (
       <ChartSectionView
         key={section.id}
-        section={source.sections[index] ?? section}
+        section={isVisible ? mergeVisibleLines(section, offscreenSection, range) : offscreenSection}
         styles={isActive ? activeStyles : source.styles}
         notation={source.notation}
         notes={notes}

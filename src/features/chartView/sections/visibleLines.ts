@@ -59,3 +59,20 @@ export function getVisibleLineRange(
   }
   return { firstLineIndex: 0, lastLineIndex: Infinity };
 }
+
+/** Takes the lines within `range` from `current`, and the others from `previous`. */
+export function mergeVisibleLines(
+  current: DisplaySection,
+  previous: DisplaySection,
+  range: LineRange,
+): DisplaySection {
+  if (current === previous) return current;
+  const isAbove = (line: DisplayLine): boolean => line.lineIndex < range.firstLineIndex;
+  const isBelow = (line: DisplayLine): boolean => line.lineIndex > range.lastLineIndex;
+  const lines = [
+    ...previous.lines.filter(isAbove),
+    ...current.lines.filter(line => !isAbove(line) && !isBelow(line)),
+    ...previous.lines.filter(isBelow),
+  ];
+  return { ...current, lines };
+}

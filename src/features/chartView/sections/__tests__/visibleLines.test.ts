@@ -1,6 +1,6 @@
 import type { DisplayChart } from '../../../../chart';
 import { MIN_ROW_HEIGHTS_EM } from '../../lines/chartStyles';
-import { getVisibleLineRange } from '../visibleLines';
+import { getVisibleLineRange, mergeVisibleLines } from '../visibleLines';
 
 const LINE_COUNT = 30;
 const FONT_SIZE_PT = 20;
@@ -28,4 +28,19 @@ it('includes earlier lines when the top line is near the end', () => {
   const range = getVisibleLineRange(chart, { ...VIEWPORT, topLineIndex: 27 });
 
   expect(range).toEqual({ firstLineIndex: 19, lastLineIndex: Infinity });
+});
+
+it('updates only the visible lines of a section', () => {
+  const createSection = (text: string) => ({
+    id: 'verse-1',
+    name: 'Verse',
+    lineStart: 0,
+    lineEnd: 4,
+    lines: [1, 2, 3].map(lineIndex => ({ type: 'comment' as const, lineIndex, text })),
+  });
+  const range = { firstLineIndex: 2, lastLineIndex: 2 };
+
+  const section = mergeVisibleLines(createSection('new'), createSection('old'), range);
+
+  expect(section.lines).toMatchObject([{ text: 'old' }, { text: 'new' }, { text: 'old' }]);
 });
