@@ -156,7 +156,7 @@ export default defineConfig(
   },
   {
     files: ['*.{js,mjs}'],
-    languageOptions: { globals: { ...globals.node, jest: 'readonly' } },
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 );
