@@ -17,7 +17,10 @@ const sharedOptions = {
 };
 
 module.exports = {
-  testTimeout: 30_000,
+  // The default leaves one core idle, which is half of a two-core machine.
+  maxWorkers: '100%',
+  // With a cold cache, the first test of each worker also waits for Babel.
+  testTimeout: 120_000,
   projects: [
     {
       ...sharedOptions,

@@ -13,6 +13,7 @@ export default defineConfig<ProjectOptions>({
   outputDir: `test-results/${process.env.KVINTA_RUN_ID}`,
   globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
+  workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,
