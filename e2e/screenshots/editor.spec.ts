@@ -1,3 +1,5 @@
+import { createMember } from '../support';
+import { demoteToMember } from '../support/live';
 import { captureScreen, expect, test } from '../support/screenshots';
 
 const CHART = `Title: Lantern on the Water
@@ -57,4 +59,13 @@ test('existing song', async ({ account, openApp, t }) => {
 
   await page.getByRole('button', { name: t('editor.delete.action') }).click();
   await captureScreen(page, 'editor-delete');
+});
+
+test('editor without permission', async ({ account, band, language, openApp, t }) => {
+  const leader = await createMember(account, band, 'leader', { language });
+  const page = await openApp({ account: leader });
+  await page.getByRole('button', { name: t('songs.newSong') }).click();
+  await demoteToMember(account, band, leader);
+  await expect(page.getByText(t('editor.forbidden.title'))).toBeVisible();
+  await captureScreen(page, 'editor-forbidden');
 });

@@ -1,3 +1,4 @@
+import type { Schemas } from '../../src/api';
 import { listSongs, requestJson } from '../support';
 import { captureScreen, expect, test } from '../support/screenshots';
 import { getChoice } from '../support/songView';
@@ -82,4 +83,20 @@ test('shared database', async ({ account, openApp, t }) => {
   await songRow.click();
   await page.getByRole('button', { name: t('common.more') }).click();
   await captureScreen(page, 'shared-menu');
+});
+
+test('empty shared database', async ({ account, openApp, t }) => {
+  const page = await openApp({ account });
+  const { items, revision } = await requestJson<Schemas['SongPage']>(
+    account,
+    'GET',
+    '/songs?shared=1',
+  );
+  const json = { items: [], deletedIds: items.map(song => song.id), revision: revision + 1 };
+  await page.route('**/songs?shared=*', route => route.fulfill({ json }));
+  await page.reload();
+
+  await getChoice(page, t('songs.sources.shared')).click();
+  await expect(page.getByText(t('songs.sharedEmptyTitle'))).toBeVisible();
+  await captureScreen(page, 'shared-empty');
 });
