@@ -60,7 +60,7 @@ test('acceptance 4: transposing changes the display and sends no write', async (
   await getChoice(page, 'A').click();
 
   await expect(page.getByTestId('chord')).toHaveText(['A', 'E']);
-  // The profile is the last step of a sync, so any queued write has been sent by then.
+  // A sync requests the profile only after it has sent every queued write.
   await Promise.all([page.waitForResponse('**/users/me'), page.reload()]);
   expect(new Set(requestMethods)).toEqual(new Set(['GET']));
   expect(await getSong(account, song.id)).toEqual(song);

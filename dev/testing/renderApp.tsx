@@ -78,13 +78,16 @@ export async function renderApp({
   liveServer = createUnreachableLiveServer(),
 }: RenderAppOptions = {}): Promise<{ platform: FakePlatform; http: MockHttp }> {
   jest.useFakeTimers();
+  const notesDigest = JSON.stringify(notes);
+  const foldersDigest = JSON.stringify(folders);
   const http = mockHttp({
     'GET /users/me': { body: createUser(user) },
     'GET /bands': { body: { items: bands } },
     'GET /songs': createPageHandler(songs),
     'GET /playlists': createPageHandler(playlists),
-    'GET /notes': { body: { items: notes } },
-    'GET /folders': { body: { items: folders } },
+    'GET /notes': { body: { items: notes, digest: notesDigest } },
+    'GET /folders': { body: { items: folders, digest: foldersDigest } },
+    'GET /sync-state': { body: { notesDigest, foldersDigest, sharedRevision: 1 } },
     ...routes,
   });
   jest

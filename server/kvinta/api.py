@@ -1,4 +1,4 @@
-from fastapi import FastAPI
+from fastapi import Depends, FastAPI, Response
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
@@ -19,6 +19,7 @@ from kvinta.playlists.router import router as playlists_router
 from kvinta.projector.router import router as projector_router
 from kvinta.schemas import ErrorResponse
 from kvinta.songs.router import router as songs_router
+from kvinta.sync_state.router import router as sync_state_router
 from kvinta.users.router import router as users_router
 
 ROUTERS = (
@@ -33,6 +34,7 @@ ROUTERS = (
     notes_router,
     folders_router,
     playlists_router,
+    sync_state_router,
     live_router,
     projector_router,
 )
@@ -43,6 +45,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
     app = FastAPI(
         title="Kvinta API",
         lifespan=lifespan,
+        dependencies=[Depends(_disable_caching)],
         generate_unique_id_function=_get_operation_id,
         responses={"default": {"model": ErrorResponse, "description": "Error"}},
     )
@@ -56,3 +59,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
 
 def _get_operation_id(route: APIRoute) -> str:
     return to_camel(route.name)
+
+
+async def _disable_caching(response: Response) -> None:
+    # A phone's HTTP cache outlives a sign-out, so it must hold no token and no band's data.
+    response.headers["Cache-Control"] = "no-store"

@@ -95,6 +95,7 @@ ROUTES = {
     "PUT /songs/{id}": Route((401, 403, 403, 200, 200), SONG_PATH, body=SONG | SONG_CHANGE),
     "DELETE /songs/{id}": Route((401, 403, 403, 200, 200), SONG_PATH, query=SONG_CHANGE),
     "POST /songs/{id}/copy-to-band": Route((401, 403, 403, 201, 201), SONG_PATH, body=SONG_COPY),
+    "GET /sync-state": Route((401, 200, 200, 200, 200)),
     "GET /notes": Route((401, 200, 200, 200, 200)),
     "POST /notes": Route((401, 403, 201, 201, 201), body=NOTE_CREATION),
     "GET /notes/{id}": Route((401, 404, 404, 404, 200), NOTE_PATH),

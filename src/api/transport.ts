@@ -8,20 +8,18 @@ export type RequestConfig = AxiosRequestConfig;
 export type SendRequest = <Body = void>(config: RequestConfig) => Promise<Body>;
 
 const REQUEST_TIMEOUT_MS = 8_000;
-const EMPTY_BODY_STATUSES = [HttpStatusCode.NoContent, HttpStatusCode.NotModified];
 
 export function createTransport(apiUrl: string): SendRequest {
   const http = axios.create({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
-    validateStatus: status => status < HttpStatusCode.BadRequest,
   });
 
   async function sendOnce<Body>(config: RequestConfig): Promise<Body> {
     const response = await http.request<Body>(config).catch((error: unknown) => {
       throw convertAxiosError(error);
     });
-    if (EMPTY_BODY_STATUSES.includes(response.status)) {
+    if (response.status === HttpStatusCode.NoContent) {
       return null as Body;
     }
     if (typeof response.data !== 'object') {

@@ -1,4 +1,4 @@
-import type { ApiClient, Band } from '../api';
+import type { ApiClient, Band, Schemas } from '../api';
 import type { ProfileService } from '../features/auth';
 import { type BandsService, getActiveBand } from '../features/bands';
 import type { DownloadsService } from '../features/downloads';
@@ -59,14 +59,19 @@ export function createSyncSteps({
     }
   }
 
+  async function pullPersonalAndSharedContent(shouldPause: () => boolean): Promise<void> {
+    const state = await api.request<Schemas['SyncState']>({ url: '/sync-state' });
+    await replicas.notes.pullItems(state.notesDigest);
+    await replicas.folders.pullItems(state.foldersDigest);
+    // The shared database may be large, and must not delay an edit or a band's change.
+    await replicas.songs.pullChanges(null, { serverRevision: state.sharedRevision, shouldPause });
+  }
+
   return [
     loadStoredContent,
     () => pushEdits(api, queue, replicas),
     pullBandContent,
-    replicas.notes.pullItems,
-    replicas.folders.pullItems,
     profile.syncProfile,
-    // The shared database may be large, and must not delay an edit or a band's change.
-    shouldPause => replicas.songs.pullChanges(null, { shouldPause }),
+    pullPersonalAndSharedContent,
   ];
 }

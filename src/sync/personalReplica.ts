@@ -12,12 +12,13 @@ export interface PersonalReplicaState<Item> extends ItemsState<Item> {
 /** The user's own notes or folders, pulled whole and kept in the documents directory. */
 export interface PersonalReplica<Item> extends Replica<Item> {
   store: StoreApi<PersonalReplicaState<Item>>;
-  pullItems(): Promise<void>;
+  /** Sends no request if the replica already has `serverDigest`. */
+  pullItems(serverDigest: string): Promise<void>;
 }
 
 interface Listing<Item> {
   items: Item[];
-  etag: string | null;
+  digest: string | null;
 }
 
 export async function loadPersonalReplica<Type extends 'notes' | 'folders'>(
@@ -27,7 +28,7 @@ export async function loadPersonalReplica<Type extends 'notes' | 'folders'>(
 ): Promise<PersonalReplica<Entities[Type]>> {
   type Item = Entities[Type];
 
-  const emptyListing = { items: [], etag: null, isLoaded: false };
+  const emptyListing = { items: [], digest: null, isLoaded: false };
   const listing = await loadDurableStore<Listing<Item> & { isLoaded: boolean }>(
     documents,
     entityType,
@@ -42,21 +43,18 @@ export async function loadPersonalReplica<Type extends 'notes' | 'folders'>(
   const store = createStore(computeState);
   listing.store.subscribe(() => store.setState(computeState()));
 
-  async function pullItems(): Promise<void> {
-    const { etag } = listing.store.getState();
-    const changedListing = await api.request<Listing<Item> | null>({
-      url: `/${entityType}`,
-      headers: { 'If-None-Match': etag },
-    });
-    if (changedListing) {
-      await listing.commitBestEffort(() => ({ ...changedListing, isLoaded: true }));
+  async function pullItems(serverDigest: string): Promise<void> {
+    if (serverDigest === listing.store.getState().digest) {
+      return;
     }
+    const serverListing = await api.request<Listing<Item>>({ url: `/${entityType}` });
+    await listing.commitBestEffort(() => ({ ...serverListing, isLoaded: true }));
   }
 
   function applyWriteResult(entity: Item, serverItem: Item | null): Promise<void> {
     return listing.commitBestEffort(({ items }) => ({
       items: items.filter(item => item.id !== entity.id).concat(serverItem ?? []),
-      etag: null,
+      digest: null,
     }));
   }
 

@@ -1,11 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Query, Response, status
+from fastapi import APIRouter, Depends, Path, Query, status
 
 from kvinta.auth.dependencies import CurrentUser
 from kvinta.database import SessionDependency
-from kvinta.etags import NOT_MODIFIED_RESPONSES, IfNoneMatch, build_list_response
+from kvinta.digests import compute_digest
 from kvinta.folders.schemas import Folder, FolderCreate, FolderList, FolderUpdate, FolderWriteResult
 from kvinta.folders.service import FolderCollection
 from kvinta.versioning.schemas import ChangeRequest
@@ -21,10 +21,11 @@ Folders = Annotated[FolderCollection, Depends(get_folder_collection)]
 FolderId = Annotated[UUID, Path(alias="id")]
 
 
-@router.get("", response_model=FolderList, responses=NOT_MODIFIED_RESPONSES)
-def list_folders(folders: Folders, if_none_match: IfNoneMatch = "") -> Response:
+@router.get("")
+def list_folders(folders: Folders) -> FolderList:
     """Returns the user's folders of every level."""
-    return build_list_response(folders.list_items(), if_none_match)
+    items = folders.list_items()
+    return FolderList(items=items, digest=compute_digest(items))
 
 
 @router.post("", status_code=status.HTTP_201_CREATED)

@@ -2,7 +2,7 @@ from uuid import UUID
 
 from pydantic import Field, field_validator
 
-from kvinta.etags import TaggedList
+from kvinta.digests import ListWithDigest
 from kvinta.schemas import ApiSchema, Name
 from kvinta.versioning.schemas import ChangeRequest, CreateRequest, VersionedItem, WriteResult
 
@@ -34,7 +34,7 @@ class Folder(VersionedItem):
     song_ids: list[UUID] = Field(description="Only the songs that the user can read now.")
 
 
-class FolderList(TaggedList[Folder]):
+class FolderList(ListWithDigest[Folder]):
     pass
 
 

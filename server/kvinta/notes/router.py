@@ -1,11 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Query, Response, status
+from fastapi import APIRouter, Depends, Path, Query, status
 
 from kvinta.auth.dependencies import CurrentUser
 from kvinta.database import SessionDependency
-from kvinta.etags import NOT_MODIFIED_RESPONSES, IfNoneMatch, build_list_response
+from kvinta.digests import compute_digest
 from kvinta.notes.schemas import Note, NoteCreate, NoteList, NoteUpdate, NoteWriteResult
 from kvinta.notes.service import NoteCollection
 from kvinta.versioning.schemas import ChangeRequest
@@ -21,10 +21,11 @@ Notes = Annotated[NoteCollection, Depends(get_note_collection)]
 NoteId = Annotated[UUID, Path(alias="id")]
 
 
-@router.get("", response_model=NoteList, responses=NOT_MODIFIED_RESPONSES)
-def list_notes(notes: Notes, if_none_match: IfNoneMatch = "") -> Response:
+@router.get("")
+def list_notes(notes: Notes) -> NoteList:
     """Omits the notes on deleted songs and on the songs of bands that the user has left."""
-    return build_list_response(notes.list_items(), if_none_match)
+    items = notes.list_items()
+    return NoteList(items=items, digest=compute_digest(items))
 
 
 @router.post("", status_code=status.HTTP_201_CREATED)

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import AfterValidator, Field, StringConstraints
 
-from kvinta.etags import TaggedList
+from kvinta.digests import ListWithDigest
 from kvinta.schemas import ApiSchema, reject_nul
 from kvinta.songs.schemas import MAX_BODY_LENGTH, Body
 from kvinta.versioning.schemas import ChangeRequest, CreateRequest, VersionedItem, WriteResult
@@ -39,7 +39,7 @@ class Note(VersionedItem):
     text: str
 
 
-class NoteList(TaggedList[Note]):
+class NoteList(ListWithDigest[Note]):
     pass
 
 

@@ -18,7 +18,7 @@ class UserCollection(VersionedCollection[RowT, ItemT, CreateT, UpdateT]):
     """Private content. Another user's row gives the same error as an unknown id."""
 
     def _select_rows(self) -> SelectOfScalar[RowT]:
-        # A stable order keeps the ETag of an unchanged list stable.
+        # A stable order keeps the digest of an unchanged list stable.
         return (
             select(self.model)
             .where(self.model.user_id == self._user_id, not_(self.model.is_deleted))

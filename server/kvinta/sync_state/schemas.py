@@ -1,0 +1,7 @@
+from kvinta.schemas import ApiSchema
+
+
+class SyncState(ApiSchema):
+    notes_digest: str
+    folders_digest: str
+    shared_revision: int
