@@ -60,8 +60,8 @@ test('acceptance 4: transposing changes the display and sends no write', async (
   await getChoice(page, 'A').click();
 
   await expect(page.getByTestId('chord')).toHaveText(['A', 'E']);
-  // A sync requests the profile only after it has sent every queued write.
-  await Promise.all([page.waitForResponse('**/users/me'), page.reload()]);
+  // A sync requests /sync-state only after it has sent every queued write.
+  await Promise.all([page.waitForResponse('**/sync-state'), page.reload()]);
   expect(new Set(requestMethods)).toEqual(new Set(['GET']));
   expect(await getSong(account, song.id)).toEqual(song);
 });

@@ -87,7 +87,9 @@ export async function renderApp({
     'GET /playlists': createPageHandler(playlists),
     'GET /notes': { body: { items: notes, digest: notesDigest } },
     'GET /folders': { body: { items: folders, digest: foldersDigest } },
-    'GET /sync-state': { body: { notesDigest, foldersDigest, sharedRevision: 1 } },
+    'GET /sync-state': {
+      body: { user: createUser(user), notesDigest, foldersDigest, sharedRevision: 1 },
+    },
     ...routes,
   });
   jest

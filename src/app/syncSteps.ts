@@ -61,6 +61,7 @@ export function createSyncSteps({
 
   async function pullPersonalAndSharedContent(shouldPause: () => boolean): Promise<void> {
     const state = await api.request<Schemas['SyncState']>({ url: '/sync-state' });
+    profile.applyServerUser(state.user);
     await replicas.notes.pullItems(state.notesDigest);
     await replicas.folders.pullItems(state.foldersDigest);
     // The shared database may be large, and must not delay an edit or a band's change.
@@ -71,7 +72,7 @@ export function createSyncSteps({
     loadStoredContent,
     () => pushEdits(api, queue, replicas),
     pullBandContent,
-    profile.syncProfile,
+    profile.pushSettings,
     pullPersonalAndSharedContent,
   ];
 }

@@ -19,7 +19,9 @@ export interface ProfileService {
   store: StoreApi<ProfileState>;
   /** Applies at once. The next sync sends it to the server. */
   updateSettings(changes: Partial<UserSettings>): void;
-  syncProfile(): Promise<void>;
+  pushSettings(): Promise<void>;
+  /** Ignored while a change on this device has not been sent. */
+  applyServerUser(serverUser: User): void;
 }
 
 const DOCUMENT_NAME = 'profile';
@@ -46,18 +48,23 @@ export async function createProfileService(
     }));
   }
 
-  async function syncProfile(): Promise<void> {
+  async function pushSettings(): Promise<void> {
     const sentChanges = store.getState().pendingChanges;
-    const serverUser = await api.request<User>(
-      sentChanges ? { method: 'PATCH', url: PROFILE_URL, data: sentChanges } : { url: PROFILE_URL },
-    );
-    const { user, pendingChanges } = store.getState();
-    const hasChangedMeanwhile = pendingChanges !== sentChanges;
-    const isUpToDate = sentChanges === null && shallow(user, serverUser);
-    if (!hasChangedMeanwhile && !isUpToDate) {
-      store.setState({ user: serverUser, pendingChanges: null });
+    if (!sentChanges) {
+      return;
+    }
+    const user = await api.request<User>({ method: 'PATCH', url: PROFILE_URL, data: sentChanges });
+    if (store.getState().pendingChanges === sentChanges) {
+      store.setState({ user, pendingChanges: null });
     }
   }
 
-  return { store, updateSettings, syncProfile };
+  function applyServerUser(serverUser: User): void {
+    const { user, pendingChanges } = store.getState();
+    if (!pendingChanges && !shallow(user, serverUser)) {
+      store.setState({ user: serverUser });
+    }
+  }
+
+  return { store, updateSettings, pushSettings, applyServerUser };
 }

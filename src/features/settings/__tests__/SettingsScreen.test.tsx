@@ -48,3 +48,12 @@ it('returns to sign-in after deleting the account', async () => {
 
   expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
 });
+
+it('takes over a setting that was changed on another phone', async () => {
+  const { platform } = await renderApp();
+  screen.unmount();
+
+  await renderApp({ platform, user: { language: 'sk' } });
+
+  expect(screen.getByRole('tab', { name: 'Nastavenia' })).toBeOnTheScreen();
+});
