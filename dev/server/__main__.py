@@ -29,6 +29,13 @@ SHUTDOWN_TIMEOUT_SECONDS = 2
 SHUTDOWN_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 
 
+class GracefulServer(uvicorn.Server):
+    def handle_exit(self, sig: int, frame: FrameType | None) -> None:
+        # One Ctrl-C arrives twice through `npm run dev`, and Uvicorn aborts on the second.
+        if not self.should_exit:
+            super().handle_exit(sig, frame)
+
+
 def main() -> None:
     arguments = parse_arguments()
     for signal_number in SHUTDOWN_SIGNALS:
@@ -41,7 +48,7 @@ def main() -> None:
         if not arguments.no_seed:
             seed_database(database_url)
         mailer = MemoryMailer() if arguments.temporary_database else PrintingMailer()
-        uvicorn.run(
+        config = uvicorn.Config(
             create_dev_app(database_url, mailer),
             host=os.environ.get("HOST") or DEFAULT_HOST,
             port=int(os.environ.get("PORT") or DEFAULT_PORT),
@@ -49,6 +56,7 @@ def main() -> None:
             ws_per_message_deflate=False,
             timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
         )
+        GracefulServer(config).run()
 
 
 def parse_arguments() -> argparse.Namespace:
