@@ -93,6 +93,10 @@ test('empty shared database', async ({ account, openApp, t }) => {
     '/songs?shared=1',
   );
   const json = { items: [], deletedIds: items.map(song => song.id), revision: revision + 1 };
+  const syncState = await requestJson<Schemas['SyncState']>(account, 'GET', '/sync-state');
+  await page.route('**/sync-state', route =>
+    route.fulfill({ json: { ...syncState, sharedRevision: json.revision } }),
+  );
   await page.route('**/songs?shared=*', route => route.fulfill({ json }));
   await page.reload();
 
